@@ -1,0 +1,9 @@
+/** An error that the interface can explain: `getErrorMessage` maps `code` to the user's words. */
+export class AppError extends Error {
+  constructor(code, message, { details = {}, cause } = {}) {
+    super(message, { cause });
+    this.name = 'AppError';
+    this.code = code;
+    this.details = details;
+  }
+}
