@@ -1,0 +1,117 @@
+import { AppError } from '../domain/AppError';
+import { STORED_RECORD_SCHEMAS } from '../domain/schemas';
+import { advanceVersionVector, getNextUpdatedAt } from '../domain/versions';
+import {
+  createEmptyEntry,
+  findRecord,
+  findSyncRecord,
+  getEntryId,
+  getTableName,
+  replaceRecord,
+  replaceSyncRecord,
+} from './entries';
+
+function parseRecord(entity, record) {
+  const { data, error } = STORED_RECORD_SCHEMAS[entity].safeParse(record);
+  if (!error) return data;
+
+  const [{ path, message }] = error.issues;
+  throw new AppError(
+    'collection/invalid-record',
+    `Invalid ${entity}.${path.join('.')}: ${message}`,
+    {
+      details: { reason: message },
+    },
+  );
+}
+
+/**
+ * Collects changes on top of a snapshot. Reads see the changes made so far. In every method,
+ * `key` is a record, or just its `id` with the `themeId` or `placeId` of its parent.
+ */
+export class Transaction {
+  changedEntries = { themeEntries: new Map(), placeEntries: new Map() };
+
+  constructor(snapshot, { nowMs, changeTag }) {
+    this.snapshot = snapshot;
+    this.metadata = snapshot.metadata;
+    this.changeTag = changeTag;
+    /** The time of this transaction, corrected by the server's clock. */
+    this.timestamp = new Date(nowMs + snapshot.metadata.serverClockOffsetMs).toISOString();
+  }
+
+  /** Returns the entry, which is empty if nothing is stored under `entryId`. */
+  getEntry(tableName, entryId) {
+    return (
+      this.changedEntries[tableName].get(entryId) ??
+      this.snapshot[tableName].get(entryId) ??
+      createEmptyEntry(tableName, entryId)
+    );
+  }
+
+  getRecord(entity, key) {
+    return findRecord(this.getEntryOf(entity, key), entity, key.id);
+  }
+
+  getSyncRecord(entity, key) {
+    return findSyncRecord(this.getEntryOf(entity, key), entity, key.id);
+  }
+
+  /**
+   * Makes a local edit: applies `changes` to the latest record (or creates it), validates it,
+   * gives it a new version and marks it dirty. Changes that change nothing write nothing.
+   */
+  editRecord(entity, changes) {
+    const previousRecord = this.getRecord(entity, changes);
+    const isUnchanged =
+      previousRecord && Object.keys(changes).every((key) => changes[key] === previousRecord[key]);
+    if (isUnchanged) return previousRecord;
+
+    const updatedAt = getNextUpdatedAt(previousRecord, this.timestamp);
+    const edited = { deleted: false, ...previousRecord, ...changes, updatedAt };
+    edited.changeTag = this.changeTag;
+    if (entity === 'place') {
+      const { deviceId } = this.metadata;
+      edited.versionVector = advanceVersionVector(edited.versionVector, deviceId, updatedAt);
+    }
+
+    const record = parseRecord(entity, edited);
+    this.putRecord(entity, record);
+    this.updateSyncRecord(entity, record, { dirty: true });
+    return record;
+  }
+
+  /** Stores a record that is already valid, leaving its version and its SyncRecord as they are. */
+  putRecord(entity, record) {
+    const entry = replaceRecord(this.getEntryOf(entity, record), entity, record);
+    this.changedEntries[getTableName(entity)].set(entry.id, entry);
+  }
+
+  /** A SyncRecord's `changeTag` is that of the last version known to be in the cloud. */
+  updateSyncRecord(entity, key, changes) {
+    const entry = replaceSyncRecord(this.getEntryOf(entity, key), {
+      recordId: key.id,
+      entity,
+      changeTag: null,
+      dirty: false,
+      lastSyncedAt: null,
+      ...this.getSyncRecord(entity, key),
+      ...changes,
+    });
+    this.changedEntries[getTableName(entity)].set(entry.id, entry);
+  }
+
+  setKeptVersion(placeId, keptVersion) {
+    const entry = this.getEntry('placeEntries', placeId);
+    this.changedEntries.placeEntries.set(placeId, { ...entry, keptVersion });
+  }
+
+  /** Metadata describes this device only: its id, its settings and its sync state. */
+  updateMetadata(changes) {
+    this.metadata = { ...this.metadata, ...changes };
+  }
+
+  getEntryOf(entity, key) {
+    return this.getEntry(getTableName(entity), getEntryId(entity, key));
+  }
+}

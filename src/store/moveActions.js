@@ -1,0 +1,58 @@
+import { AppError } from '../domain/AppError';
+import { readFieldValues } from '../domain/fieldValues';
+import { transferValues } from '../domain/valueTransfer';
+import { isLive } from '../domain/versions';
+import { writePlace } from './placeActions';
+import { selectFields } from './selectors';
+
+function movePlace(transaction, collection, place, targetTheme) {
+  const { valueByFieldId, notesMarkdown, exceedsNotesLimit } = transferValues(
+    readFieldValues(place.fieldValues, selectFields(collection, place.themeId)),
+    targetTheme.fields,
+    place.notesMarkdown,
+  );
+  if (exceedsNotesLimit) {
+    throw new AppError('collection/notes-overflow', `notesMarkdown of ${place.id} would overflow`, {
+      details: { placeName: place.name },
+    });
+  }
+
+  const changes = { themeId: targetTheme.id, notesMarkdown };
+  writePlace(transaction, { id: place.id, changes, valueByFieldId });
+  return { placeBefore: place, changes };
+}
+
+/**
+ * Moves places to another theme, carrying their values over. If one place cannot move, none does.
+ * Resolves with the moves, which `undoMoves` takes.
+ */
+export function movePlaces({ database, collectionStore }, placeIds, targetThemeId) {
+  return database.transact((transaction) => {
+    const collection = collectionStore.getState();
+    const targetTheme = collection.themeById.get(targetThemeId);
+    if (!targetTheme) {
+      throw new AppError('collection/theme-missing', `targetThemeId ${targetThemeId} is not live`);
+    }
+    return placeIds
+      .map((id) => collection.placeById.get(id))
+      .filter((place) => place && place.themeId !== targetThemeId)
+      .map((place) => movePlace(transaction, collection, place, targetTheme));
+  });
+}
+
+/** Moves the places back. Notes that were edited since the move keep that edit. */
+export function undoMoves({ database }, moves) {
+  return database.transact((transaction) => {
+    for (const { placeBefore, changes } of moves) {
+      const place = transaction.getRecord('place', placeBefore);
+      if (!isLive(place) || place.themeId !== changes.themeId) continue;
+
+      const { notesMarkdown } = place.notesMarkdown === changes.notesMarkdown ? placeBefore : place;
+      transaction.editRecord('place', {
+        id: place.id,
+        themeId: placeBefore.themeId,
+        notesMarkdown,
+      });
+    }
+  });
+}

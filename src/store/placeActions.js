@@ -1,0 +1,70 @@
+import { AppError } from '../domain/AppError';
+import { findStoredValue, getFieldValueId } from '../domain/fieldValues';
+import { LIMITS } from '../domain/limits';
+import { isLive } from '../domain/versions';
+import { deleteDraft } from './draftActions';
+
+const NEW_PLACE_DEFAULTS = {
+  rating: 0,
+  latitude: null,
+  longitude: null,
+  address: null,
+  notesMarkdown: '',
+  photoId: null,
+  importedFrom: false,
+};
+
+export function assertPlaceCapacity({ collectionStore }, addedCount) {
+  const placeCount = collectionStore.getState().placeById.size + addedCount;
+  if (addedCount > 0 && placeCount > LIMITS.placeCount) {
+    throw new AppError('collection/place-limit', `placeCount would be ${placeCount}`);
+  }
+}
+
+export function writeFieldValues(transaction, placeId, valueByFieldId) {
+  const { fieldValues } = transaction.getEntry('placeEntries', placeId);
+  for (const [fieldId, value] of Object.entries(valueByFieldId)) {
+    if (value === findStoredValue(fieldValues, fieldId)) continue;
+    const id = getFieldValueId(placeId, fieldId);
+    transaction.editRecord('fieldValue', { id, placeId, fieldId, value, deleted: false });
+  }
+}
+
+/** The transaction step of `savePlace`, for actions that write many places. */
+export function writePlace(transaction, { id, changes, valueByFieldId = {} }) {
+  const storedPlace = transaction.getRecord('place', { id });
+  const isNew = !storedPlace || storedPlace.purged;
+  const defaults = isNew ? { ...NEW_PLACE_DEFAULTS, createdAt: transaction.timestamp } : null;
+
+  transaction.editRecord('place', {
+    ...defaults,
+    ...changes,
+    id,
+    deleted: false,
+    deletionCause: null,
+  });
+  writeFieldValues(transaction, id, valueByFieldId);
+}
+
+/**
+ * Creates the place `id`, or applies `changes` and `valueByFieldId` on top of its latest version,
+ * and ends its draft. The caller allocates `id`, so saving twice makes one place.
+ */
+export function savePlace(app, { id, changes, valueByFieldId }) {
+  return app.database.transact((transaction) => {
+    assertPlaceCapacity(app, isLive(transaction.getRecord('place', { id })) ? 0 : 1);
+    writePlace(transaction, { id, changes, valueByFieldId });
+    deleteDraft(transaction, id);
+  });
+}
+
+/** Values and photos stay as they are, so that a restore or a later edit brings them back. */
+export function deletePlaces({ database }, placeIds, deletionCause = 'user') {
+  return database.transact((transaction) => {
+    for (const id of placeIds) {
+      if (!isLive(transaction.getRecord('place', { id }))) continue;
+      transaction.editRecord('place', { id, deleted: true, deletionCause });
+      deleteDraft(transaction, id);
+    }
+  });
+}

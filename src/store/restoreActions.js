@@ -1,0 +1,37 @@
+import { assertPlaceCapacity } from './placeActions';
+import { assertThemeCapacity } from './themeActions';
+
+export function isRestorable(record) {
+  return Boolean(record?.deleted) && !record.purged;
+}
+
+function restoreRecords(app, transaction, { themeIds, placeIds }) {
+  const places = placeIds.map((id) => transaction.getRecord('place', { id })).filter(isRestorable);
+  const themes = [...new Set([...themeIds, ...places.map(({ themeId }) => themeId)])]
+    .map((id) => transaction.getRecord('theme', { id }))
+    .filter(isRestorable);
+
+  assertThemeCapacity(app, themes.length);
+  assertPlaceCapacity(app, places.length);
+  for (const { id } of themes) transaction.editRecord('theme', { id, deleted: false });
+  for (const { id } of places) {
+    transaction.editRecord('place', { id, deleted: false, deletionCause: null });
+  }
+}
+
+/** Restores deleted places, and their themes if those are deleted too. */
+export function restorePlaces(app, placeIds) {
+  return app.database.transact((transaction) =>
+    restoreRecords(app, transaction, { themeIds: [], placeIds }),
+  );
+}
+
+/** Restores a deleted theme with the places that were deleted along with it. */
+export function restoreTheme(app, themeId) {
+  return app.database.transact((transaction) => {
+    const placeIds = [...transaction.snapshot.placeEntries.values()]
+      .filter(({ place }) => place?.themeId === themeId && place.deletionCause === 'theme')
+      .map(({ id }) => id);
+    restoreRecords(app, transaction, { themeIds: [themeId], placeIds });
+  });
+}

@@ -1,0 +1,121 @@
+import { AppError } from '../domain/AppError';
+import { convertFieldValue, readFieldValue } from '../domain/fieldValues';
+import { LIMITS } from '../domain/limits';
+import { themeFieldsSchema } from '../domain/schemas';
+import { isLive, pickChanges } from '../domain/versions';
+import { movePlaces } from './moveActions';
+import { deletePlaces, writeFieldValues } from './placeActions';
+import { selectThemePlaces } from './selectors';
+
+export function assertThemeCapacity({ collectionStore }, addedCount) {
+  const themeCount = collectionStore.getState().themes.length + addedCount;
+  if (addedCount > 0 && themeCount > LIMITS.themeCount) {
+    throw new AppError('collection/theme-limit', `themeCount would be ${themeCount}`);
+  }
+}
+
+function assertValidFields(fields) {
+  const { error } = themeFieldsSchema.safeParse(fields);
+  if (!error) return;
+  const [{ message }] = error.issues;
+  throw new AppError('collection/invalid-record', `Invalid fields: ${message}`, {
+    details: { reason: message },
+  });
+}
+
+function writeFields(transaction, themeId, fields, originalFields) {
+  fields.forEach((field, sortIndex) => {
+    const originalField = originalFields.find(({ id }) => id === field.id);
+    const changes = pickChanges(originalField, { ...field, sortIndex }, [
+      'label',
+      'type',
+      'sortIndex',
+    ]);
+    if (!originalField) changes.deleted = false;
+    transaction.editRecord('fieldDef', { ...changes, id: field.id, themeId });
+  });
+
+  for (const { id } of originalFields) {
+    const isRemoved = !fields.some((field) => field.id === id);
+    if (isRemoved) transaction.editRecord('fieldDef', { id, themeId, deleted: true });
+  }
+}
+
+/** Lists the values of `theme`'s places that a change of field types converts or clears. */
+function listValueConversions(collection, theme) {
+  const storedFields = collection.themeById.get(theme.id)?.fields ?? [];
+  const conversions = [];
+
+  for (const { id, type } of theme.fields) {
+    const storedField = storedFields.find((field) => field.id === id);
+    if (!storedField || storedField.type === type) continue;
+
+    for (const place of selectThemePlaces(collection, theme.id)) {
+      const storedValue = readFieldValue(place.fieldValues, storedField);
+      const value = convertFieldValue(storedValue, type);
+      if (value !== storedValue) conversions.push({ placeId: place.id, fieldId: id, value });
+    }
+  }
+  return conversions;
+}
+
+/** Returns how many values saving `theme` would clear, because they don't fit a new field type. */
+export function countClearedValues({ collectionStore }, theme) {
+  const conversions = listValueConversions(collectionStore.getState(), theme);
+  return conversions.filter(({ value }) => value === null).length;
+}
+
+/** The transaction step of `saveTheme`, without its limits and value conversions. */
+export function writeTheme(transaction, theme, originalTheme = null) {
+  const changes = pickChanges(originalTheme, theme, ['name', 'icon', 'color']);
+  const storedTheme = transaction.getRecord('theme', theme);
+  if (!storedTheme || storedTheme.purged) {
+    // Entries are never removed, so their count puts a new theme after the existing ones.
+    const { snapshot, changedEntries } = transaction;
+    changes.sortIndex = snapshot.themeEntries.size + changedEntries.themeEntries.size;
+    changes.createdAt = transaction.timestamp;
+  }
+  transaction.editRecord('theme', { ...changes, id: theme.id, deleted: false });
+  writeFields(transaction, theme.id, theme.fields, originalTheme?.fields ?? []);
+}
+
+/**
+ * Saves `theme`, which is `{id, name, icon, color, fields: [{id, label, type}]}`. Only its
+ * differences from `originalTheme` (null when new) are written, so an edit that arrived from
+ * another device in the meantime stays.
+ */
+export async function saveTheme(app, theme, originalTheme = null) {
+  assertValidFields(theme.fields);
+
+  const conversions = await app.database.transact((transaction) => {
+    assertThemeCapacity(app, isLive(transaction.getRecord('theme', theme)) ? 0 : 1);
+    writeTheme(transaction, theme, originalTheme);
+    const fields = transaction.getEntry('themeEntries', theme.id).fieldDefs.filter(isLive);
+    return listValueConversions(app.collectionStore.getState(), { id: theme.id, fields });
+  });
+
+  // Values go second: if this step is interrupted, they are hidden and not lost.
+  await app.database.transact((transaction) => {
+    for (const { placeId, fieldId, value } of conversions) {
+      writeFieldValues(transaction, placeId, { [fieldId]: value });
+    }
+  });
+}
+
+/**
+ * Deletes a theme after moving its places to `targetThemeId` or, without one, deleting them.
+ * Resolves with the moves, which `undoMoves` takes.
+ */
+export async function deleteTheme(app, themeId, targetThemeId = null) {
+  const placeIds = selectThemePlaces(app.collectionStore.getState(), themeId).map(({ id }) => id);
+
+  // Places go first: if this is interrupted, the theme is still there to be deleted again.
+  let moves = [];
+  if (targetThemeId) moves = await movePlaces(app, placeIds, targetThemeId);
+  else await deletePlaces(app, placeIds, 'theme');
+
+  await app.database.transact((transaction) =>
+    transaction.editRecord('theme', { id: themeId, deleted: true }),
+  );
+  return moves;
+}
