@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { withAlpha } from '../../design/colorUtils';
+import { RADII, SPACING } from '../../design/spacing';
+import { useColors } from '../../design/useColors';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Button } from '../primitives/Button';
+import { ColorDot } from '../primitives/ColorDot';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+
+const TONES = {
+  warning: { color: 'warning', fill: 'warningSubtle' },
+  danger: { color: 'danger', fill: 'dangerSubtle' },
+  success: { color: 'success', fill: 'successSubtle' },
+  accent: { color: 'accentText', fill: 'accentSubtle' },
+};
+
+/** An inline notice, announced when it appears. `action` is {label, onPress}. */
+export function Banner({ message, tone = 'warning', icon, action, style }) {
+  const colors = useColors();
+  const { color, fill } = TONES[tone];
+  useAnnouncement(message);
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: colors[fill], borderColor: withAlpha(colors[color], 0.3) },
+        style,
+      ]}
+    >
+      {icon ? (
+        <Icon name={icon} size={16} color={color} />
+      ) : (
+        <ColorDot color={colors[color]} size={7} />
+      )}
+      <Text variant="caption" color={color} style={styles.message}>
+        {message}
+      </Text>
+      {action ? <Button variant="text" size="small" style={styles.action} {...action} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.medium,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  message: { flex: 1, paddingVertical: SPACING.md },
+  action: { maxWidth: '40%' },
+});

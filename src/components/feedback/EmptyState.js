@@ -1,0 +1,84 @@
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { SPACING } from '../../design/spacing';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Button } from '../primitives/Button';
+import { Text } from '../primitives/Text';
+import { StateIllustration } from './StateIllustration';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+/**
+ * An empty, error or success state (`tone`). It fills its parent and scrolls, unless `isInline`,
+ * which is for use inside a list or a sheet. `action` and `secondaryAction` are Button props.
+ */
+export function EmptyState({
+  icon,
+  tone = 'empty',
+  overline,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isInline = false,
+  children,
+}) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || isInline;
+  const isError = tone === 'error';
+  const lastWordIndex = title.lastIndexOf(' ') + 1;
+  useAnnouncement(tone === 'empty' ? null : [title, message].filter(Boolean).join('. '));
+
+  const content = (
+    <View style={[styles.content, isCompact && styles.compactContent]}>
+      <StateIllustration icon={icon} tone={tone} size={isCompact ? 130 : 180} />
+      <View style={styles.texts}>
+        {overline ? (
+          <Text variant="label" color={isError ? 'danger' : 'accentText'} align="center">
+            {overline}
+          </Text>
+        ) : null}
+        <Text role="heading" variant="titleLarge" align="center" style={styles.title}>
+          {title.slice(0, lastWordIndex)}
+          <Text variant="titleLarge" color={isError ? 'danger' : 'highlightText'}>
+            {title.slice(lastWordIndex)}
+          </Text>
+        </Text>
+        {message ? (
+          <Text color="textSecondary" align="center" style={styles.message}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action || secondaryAction || children ? (
+        <View style={styles.actions}>
+          {action ? <Button variant={isError ? 'outline' : 'primary'} {...action} /> : null}
+          {secondaryAction ? <Button variant="outline" {...secondaryAction} /> : null}
+          {children}
+        </View>
+      ) : null}
+    </View>
+  );
+
+  if (isInline) return content;
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
+      {content}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  content: {
+    alignItems: 'center',
+    gap: SPACING.huge,
+    paddingVertical: 40,
+    paddingHorizontal: SPACING.xxxl,
+  },
+  compactContent: { gap: SPACING.xxl, paddingVertical: SPACING.xxl },
+  texts: { width: '100%', maxWidth: 320, alignItems: 'center', gap: 10 },
+  title: { maxWidth: 280 },
+  message: { maxWidth: '100%' },
+  actions: { width: '100%', maxWidth: 320, gap: 10 },
+});

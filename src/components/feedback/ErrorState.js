@@ -1,0 +1,22 @@
+import { getErrorMessage } from '../../domain/errorMessages';
+import { EmptyState } from './EmptyState';
+
+/** Explains `error` in the user's words. Other props go to EmptyState. */
+export function ErrorState({
+  error,
+  title = 'That didn’t work',
+  onRetry,
+  retryLabel = 'Try again',
+  ...emptyStateProps
+}) {
+  return (
+    <EmptyState
+      tone="error"
+      icon="alert-circle-outline"
+      title={title}
+      message={getErrorMessage(error)}
+      action={onRetry ? { label: retryLabel, onPress: () => onRetry() } : null}
+      {...emptyStateProps}
+    />
+  );
+}

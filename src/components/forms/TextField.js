@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../design/spacing';
+import { BaseTextInput } from './BaseTextInput';
+import { FieldFrame } from './FieldFrame';
+
+const COUNTER_THRESHOLD = 0.8;
+
+/**
+ * An underlined text input. `error` is a message. `limit` shows a counter near the limit and leaves
+ * refusal to validation, so pasted text is never cut. `ref` and other props go to the TextInput.
+ */
+export function TextField({
+  label,
+  isUserLabel,
+  value,
+  error,
+  hint,
+  limit,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  const length = value?.length ?? 0;
+  const counterText = limit && length >= limit * COUNTER_THRESHOLD ? `${length}/${limit}` : null;
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <FieldFrame
+      label={label}
+      isUserLabel={isUserLabel}
+      counterText={counterText}
+      hint={hint}
+      error={error}
+      isFocused={isFocused}
+      style={style}
+    >
+      <BaseTextInput
+        label={label}
+        accessibilityHint={error}
+        value={value ?? ''}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+        {...inputProps}
+      />
+      {trailing}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minHeight: 48, paddingVertical: SPACING.md },
+  multiline: { minHeight: 88, paddingTop: SPACING.md },
+});

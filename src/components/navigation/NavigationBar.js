@@ -1,0 +1,103 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATIONS_MS, createTransition } from '../../design/motion';
+import { LAYOUT, SPACING } from '../../design/spacing';
+import { useStyles } from '../../design/useStyles';
+import { IconButton } from '../primitives/IconButton';
+import { Text } from '../primitives/Text';
+import { LightStatusBar } from './LightStatusBar';
+
+const FADE_TRANSITION = createTransition('opacity', DURATIONS_MS.fade);
+
+const BACK_BUTTON = { icon: 'chevron-back', label: 'Back' };
+const CLOSE_BUTTON = { icon: 'close', label: 'Close' };
+
+/**
+ * The bar of a 'pushed' or 'modal' screen. The 'hero' variant lies over the content, so render it
+ * after the list; it is transparent until `isSolid`. `actions` is a list of IconButton props.
+ */
+export function NavigationBar({
+  title,
+  variant = 'pushed',
+  isSolid = variant !== 'hero',
+  onBack,
+  actions = [],
+  trailing,
+}) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isModal = variant === 'modal';
+  // An iOS modal is a sheet that starts below the status bar.
+  const paddingTop = isModal && Platform.OS === 'ios' ? SPACING.xs : insets.top;
+  const buttonVariant = isSolid ? 'outline' : 'overlay';
+  // Equal side widths keep the title centered.
+  const sideWidth = Math.max(actions.length, 1) * (LAYOUT.minTargetSize + SPACING.sm);
+
+  return (
+    <View
+      style={[
+        variant === 'hero' && styles.overContent,
+        { paddingTop },
+        !isSolid && styles.passThrough,
+      ]}
+    >
+      {isSolid ? null : <LightStatusBar />}
+      <Animated.View style={[styles.background, { opacity: isSolid ? 1 : 0 }, FADE_TRANSITION]} />
+      <View style={[styles.row, styles.passThrough]}>
+        <View style={[styles.side, { minWidth: sideWidth }]}>
+          {onBack ? (
+            <IconButton
+              {...(isModal ? CLOSE_BUTTON : BACK_BUTTON)}
+              variant={buttonVariant}
+              onPress={onBack}
+            />
+          ) : null}
+        </View>
+        {isSolid ? (
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        ) : null}
+        <View style={[styles.side, styles.trailingSide, { minWidth: sideWidth }]}>
+          {actions.map((action) => (
+            <IconButton key={action.label} variant={buttonVariant} {...action} />
+          ))}
+          {trailing}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function createStyles(colors) {
+  return StyleSheet.create({
+    overContent: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 2 },
+    passThrough: { pointerEvents: 'box-none' },
+    background: {
+      position: 'absolute',
+      inset: 0,
+      pointerEvents: 'none',
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.divider,
+      backgroundColor: colors.background,
+    },
+    row: {
+      minHeight: LAYOUT.navigationBarHeight,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      paddingHorizontal: LAYOUT.floatingGutter,
+    },
+    side: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    trailingSide: { justifyContent: 'flex-end' },
+    title: { flex: 1 },
+  });
+}

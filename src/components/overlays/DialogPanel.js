@@ -1,0 +1,40 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+
+import { DURATIONS_MS, createEntrance } from '../../design/motion';
+import { LAYOUT, RADII, SPACING } from '../../design/spacing';
+import { useStyles } from '../../design/useStyles';
+
+const ENTRANCE = createEntrance({ durationMs: DURATIONS_MS.fade });
+
+/** The centered panel of a BottomSheet in a wide window. */
+export function DialogPanel({ children }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
+      <Animated.View style={[styles.dialog, ENTRANCE]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function createStyles(colors) {
+  return StyleSheet.create({
+    container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    dialog: {
+      width: LAYOUT.dialogWidth,
+      maxHeight: '85%',
+      overflow: 'hidden',
+      borderRadius: RADII.sheet,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    content: { paddingVertical: SPACING.xxl },
+  });
+}

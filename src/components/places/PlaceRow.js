@@ -1,0 +1,96 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../design/spacing';
+import { useStyles } from '../../design/useStyles';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { Excerpt } from './Excerpt';
+import { describeRating } from './ratings';
+import { StarRating } from './StarRating';
+import { Thumbnail } from './Thumbnail';
+
+function PlaceRowView({
+  place,
+  theme,
+  distanceText,
+  caption = place.address,
+  excerpt,
+  isSelected,
+  trailing,
+  onPress,
+  onLongPress,
+  style,
+}) {
+  const styles = useStyles(createStyles);
+  const isSelectable = isSelected !== undefined;
+
+  return (
+    <View style={[styles.row, style]}>
+      <Touchable
+        role={isSelectable ? 'checkbox' : 'button'}
+        label={[place.name, describeRating(place.rating), distanceText].filter(Boolean).join(', ')}
+        accessibilityHint={excerpt?.text ?? caption ?? undefined}
+        aria-checked={isSelected}
+        onPress={() => onPress(place)}
+        onLongPress={onLongPress && (() => onLongPress(place))}
+        style={styles.target}
+      >
+        <Thumbnail photo={place.photo} theme={theme} />
+        <View style={styles.texts}>
+          <Text variant="subheading" numberOfLines={1}>
+            {place.name}
+          </Text>
+          <View style={styles.metadata}>
+            <StarRating rating={place.rating} />
+            {distanceText ? (
+              <Text variant="label" color="textMuted">{` · ${distanceText}`}</Text>
+            ) : null}
+          </View>
+          {excerpt ? <Excerpt {...excerpt} /> : null}
+          {!excerpt && caption ? (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ? null : <Icon {...getTrailingIconProps(isSelected)} />}
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+function getTrailingIconProps(isSelected) {
+  if (isSelected === undefined) return { name: 'chevron-forward', size: 16, color: 'textMuted' };
+  if (isSelected) return { name: 'checkmark-circle', size: 24, color: 'accentIcon' };
+  return { name: 'ellipse-outline', size: 24, color: 'borderStrong' };
+}
+
+/**
+ * The third line is `excerpt` ({label, text, ranges}) or `caption`, by default the address. With
+ * `isSelected` (true or false) the row is a checkbox. The callbacks receive `place`.
+ */
+export const PlaceRow = memo(PlaceRowView);
+
+function createStyles(colors) {
+  return StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.divider,
+    },
+    target: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.lg,
+      paddingVertical: SPACING.lg,
+    },
+    texts: { flex: 1, gap: SPACING.xxs },
+    metadata: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  });
+}

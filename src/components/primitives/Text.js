@@ -1,0 +1,19 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+
+import { CAPPED_FONT_SCALE, TYPOGRAPHY } from '../../design/typography';
+import { useColors } from '../../design/useColors';
+
+/** `variant` is a key of TYPOGRAPHY and `color` the name of a color token. */
+export function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {
+  const colors = useColors();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? CAPPED_FONT_SCALE : undefined}
+      style={[styles[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create(TYPOGRAPHY);

@@ -1,0 +1,25 @@
+import { BottomSheet } from '../overlays/BottomSheet';
+import { ThemeRadioList } from './ThemeRadioList';
+
+/** Choosing a theme calls `onClose` and then `onSelect(theme)`. `children` follow the list. */
+export function ThemePickerSheet({
+  isOpen,
+  title = 'Choose a theme',
+  overline,
+  onSelect,
+  onClose,
+  children,
+  ...listProps
+}) {
+  function selectTheme(theme) {
+    onClose();
+    onSelect(theme);
+  }
+
+  return (
+    <BottomSheet isOpen={isOpen} overline={overline} title={title} onClose={onClose}>
+      <ThemeRadioList onSelect={selectTheme} {...listProps} />
+      {children}
+    </BottomSheet>
+  );
+}
