@@ -6,7 +6,7 @@ import { useStyles } from '../../design/useStyles';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { Excerpt } from './Excerpt';
+import { HighlightedText } from './HighlightedText';
 import { describeRating } from './ratings';
 import { StarRating } from './StarRating';
 import { Thumbnail } from './Thumbnail';
@@ -16,6 +16,7 @@ function PlaceRowView({
   theme,
   distanceText,
   caption = place.address,
+  nameSegments = [{ text: place.name, isMatch: false }],
   excerpt,
   isSelected,
   trailing,
@@ -31,7 +32,7 @@ function PlaceRowView({
       <Touchable
         role={isSelectable ? 'checkbox' : 'button'}
         label={[place.name, describeRating(place.rating), distanceText].filter(Boolean).join(', ')}
-        accessibilityHint={excerpt?.text ?? caption ?? undefined}
+        accessibilityHint={excerpt ? excerpt.segments.map(({ text }) => text).join('') : caption}
         aria-checked={isSelected}
         onPress={() => onPress(place)}
         onLongPress={onLongPress && (() => onLongPress(place))}
@@ -39,16 +40,22 @@ function PlaceRowView({
       >
         <Thumbnail photo={place.photo} theme={theme} />
         <View style={styles.texts}>
-          <Text variant="subheading" numberOfLines={1}>
-            {place.name}
-          </Text>
+          <HighlightedText segments={nameSegments} variant="subheading" numberOfLines={1} />
           <View style={styles.metadata}>
             <StarRating rating={place.rating} />
             {distanceText ? (
               <Text variant="label" color="textMuted">{` · ${distanceText}`}</Text>
             ) : null}
           </View>
-          {excerpt ? <Excerpt {...excerpt} /> : null}
+          {excerpt ? (
+            <HighlightedText
+              prefix={`${excerpt.label}: `}
+              segments={excerpt.segments}
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+            />
+          ) : null}
           {!excerpt && caption ? (
             <Text variant="caption" color="textMuted" numberOfLines={1}>
               {caption}
@@ -69,8 +76,9 @@ function getTrailingIconProps(isSelected) {
 }
 
 /**
- * The third line is `excerpt` ({label, text, ranges}) or `caption`, by default the address. With
- * `isSelected` (true or false) the row is a checkbox. The callbacks receive `place`.
+ * `nameSegments` and `excerpt` come from `describeMatch`. The excerpt replaces `caption`, which
+ * defaults to the address. With `isSelected` (true or false) the row is a checkbox. The callbacks
+ * receive `place`.
  */
 export const PlaceRow = memo(PlaceRowView);
 
