@@ -73,3 +73,10 @@ export function fitRegion(positions, minSpan = STREET_SPAN) {
     Math.max(minSpan, span * FIT_MARGIN_FACTOR),
   );
 }
+
+export function containsPosition(region, { latitude, longitude }) {
+  return (
+    Math.abs(latitude - region.latitude) <= region.latitudeDelta / 2 &&
+    Math.abs(wrapLongitude(longitude - region.longitude)) <= region.longitudeDelta / 2
+  );
+}

@@ -1,5 +1,5 @@
-import fc from 'fast-check';
-import { fitRegion, getRegionAround, wrapLongitude } from '../../src/domain/regions';
+import * as fc from 'fast-check';
+import { containsPosition, fitRegion, getRegionAround } from '../../src/domain/regions';
 
 const PARIS = { latitude: 48.8566, longitude: 2.3522 };
 
@@ -49,13 +49,21 @@ describe('fitRegion', () => {
     fc.assert(
       fc.property(fc.array(positionArbitrary, { minLength: 1 }), (positions) => {
         const region = fitRegion(positions);
-        return positions.every(
-          ({ latitude, longitude }) =>
-            Math.abs(latitude - region.latitude) <= region.latitudeDelta / 2 &&
-            Math.abs(wrapLongitude(longitude - region.longitude)) <= region.longitudeDelta / 2,
-        );
+        return positions.every((position) => containsPosition(region, position));
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('containsPosition', () => {
+  const region = getRegionAround({ latitude: 0, longitude: 179.9 }, 1);
+
+  test('includes a position across the antimeridian', () => {
+    expect(containsPosition(region, { latitude: 0, longitude: -179.9 })).toBe(true);
+  });
+
+  test('excludes a position past the edge', () => {
+    expect(containsPosition(region, { latitude: 0, longitude: -179 })).toBe(false);
   });
 });
