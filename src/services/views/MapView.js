@@ -1,0 +1,116 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import NativeMapView from 'react-native-maps';
+
+import { NativeMarker } from './NativeMarker';
+import { takeMapSnapshot } from './takeMapSnapshot';
+
+const ANIMATION_DURATION_MS = 350;
+// A marker press also reaches the map: at once, and on iOS again after the double-tap interval.
+const MARKER_PRESS_ECHO_MS = 500;
+
+// MapKit raises an exception for a larger span, and Google's bounds wrap around at 360 degrees.
+function clampRegion(region) {
+  return {
+    ...region,
+    latitudeDelta: Math.min(region.latitudeDelta, 170),
+    longitudeDelta: Math.min(region.longitudeDelta, 359),
+  };
+}
+
+/**
+ * The platform's map. Each of `markers` is `{ id, latitude, longitude, element, anchor,
+ * appearanceKey, draggable, zIndex, accessibilityLabel }` and is redrawn when its `appearanceKey`
+ * changes. The ref has `animateToRegion(region)` and `takeSnapshot({ region, width, height })`.
+ */
+export function MapView({
+  ref,
+  initialRegion,
+  interactive = true,
+  showsUserLocation = false,
+  padding,
+  markers = [],
+  style,
+  accessibilityLabel,
+  onMarkerPress,
+  onMarkerDragEnd,
+  onPress,
+  onLongPress,
+  onRegionChangeComplete,
+  onReady,
+}) {
+  const mapRef = useRef(null);
+  const pendingRegionRef = useRef(null);
+  const markerPressTimeRef = useRef(-Infinity);
+  const [isReady, setIsReady] = useState(false);
+
+  function animateToRegion(region) {
+    mapRef.current.animateToRegion(clampRegion(region), ANIMATION_DURATION_MS);
+  }
+
+  useImperativeHandle(ref, () => ({
+    // The native map drops camera moves until it is ready.
+    animateToRegion(region) {
+      if (isReady) animateToRegion(region);
+      else pendingRegionRef.current = region;
+    },
+    takeSnapshot: (options) => takeMapSnapshot(mapRef.current, options),
+  }));
+
+  function handleMapReady() {
+    setIsReady(true);
+    if (pendingRegionRef.current) animateToRegion(pendingRegionRef.current);
+    pendingRegionRef.current = null;
+    onReady?.();
+  }
+
+  function handleMarkerPress(id) {
+    markerPressTimeRef.current = performance.now();
+    onMarkerPress?.(id);
+  }
+
+  function handlePress() {
+    if (performance.now() - markerPressTimeRef.current > MARKER_PRESS_ECHO_MS) onPress?.();
+  }
+
+  const isStatic = !interactive && !onPress && !markers.some((marker) => marker.draggable);
+
+  return (
+    <View
+      style={style}
+      pointerEvents={isStatic ? 'none' : 'auto'}
+      accessible={isStatic}
+      accessibilityRole={isStatic ? 'image' : undefined}
+      accessibilityLabel={accessibilityLabel}
+    >
+      <NativeMapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        initialRegion={initialRegion && clampRegion(initialRegion)}
+        // Android crashes when the padding changes between the layout and the map being ready.
+        mapPadding={isReady ? padding : undefined}
+        scrollEnabled={interactive}
+        zoomEnabled={interactive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        showsUserLocation={showsUserLocation}
+        showsMyLocationButton={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onMapReady={handleMapReady}
+        onPress={handlePress}
+        onLongPress={({ nativeEvent }) => onLongPress?.(nativeEvent.coordinate)}
+        onRegionChangeComplete={(region) => onRegionChangeComplete?.(region)}
+      >
+        {markers.map((marker) => (
+          <NativeMarker
+            key={`${marker.id}:${marker.appearanceKey}`}
+            marker={marker}
+            onPress={handleMarkerPress}
+            onDragEnd={onMarkerDragEnd}
+          />
+        ))}
+      </NativeMapView>
+    </View>
+  );
+}
