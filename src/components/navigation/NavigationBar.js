@@ -31,6 +31,7 @@ export function NavigationBar({
   const isModal = variant === 'modal';
   // An iOS modal is a sheet that starts below the status bar.
   const paddingTop = isModal && Platform.OS === 'ios' ? SPACING.xs : insets.top;
+  const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
   const buttonVariant = isSolid ? 'outline' : 'overlay';
   // Equal side widths keep the title centered.
   const sideWidth = Math.max(actions.length, 1) * (LAYOUT.minTargetSize + SPACING.sm);
@@ -38,7 +39,7 @@ export function NavigationBar({
   return (
     <View
       style={[
-        variant === 'hero' && styles.overContent,
+        variant === 'hero' && [styles.overContent, sidePadding],
         { paddingTop },
         !isSolid && styles.passThrough,
       ]}

@@ -72,7 +72,7 @@ function createStyles(colors) {
       alignItems: 'center',
       justifyContent: 'center',
       gap: SPACING.xxs,
-      paddingTop: SPACING.xs,
+      paddingTop: 2,
     },
     dot: { width: 4, height: 4, borderRadius: RADII.full },
     activeDot: { backgroundColor: colors.accentIcon },

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { DURATIONS_MS } from '../../design/motion';
 import { useIsWideWindow } from '../../hooks/useIsWideWindow';
@@ -30,7 +29,6 @@ export function BottomSheet({ isOpen, onClose, isDismissible = true, ...contentP
 
   useEffect(() => {
     if (!isClosing) return undefined;
-    Keyboard.dismiss();
     const timer = setTimeout(() => setIsPanelShown(false), DURATIONS_MS.sheet);
     return () => clearTimeout(timer);
   }, [isClosing]);

@@ -27,7 +27,6 @@ export function Button({
   size = 'medium',
   icon,
   isLoading = false,
-  disabled,
   style,
   ...touchableProps
 }) {
@@ -38,8 +37,7 @@ export function Button({
     <Touchable
       label={accessibilityLabel}
       feedback={variant === 'text' || variant === 'dangerText' ? 'icon' : 'button'}
-      disabled={disabled || isLoading}
-      aria-busy={isLoading}
+      isLoading={isLoading}
       style={[styles.button, styles[size], styles[variant], style]}
       {...touchableProps}
     >

@@ -21,7 +21,6 @@ export function IconButton({
   variant = 'outline',
   color = ICON_COLORS[variant],
   isLoading = false,
-  disabled,
   style,
   ...touchableProps
 }) {
@@ -30,8 +29,7 @@ export function IconButton({
   return (
     <Touchable
       feedback={variant === 'floating' ? 'floating' : 'icon'}
-      disabled={disabled || isLoading}
-      aria-busy={isLoading}
+      isLoading={isLoading}
       style={[styles.button, styles[variant], style]}
       {...touchableProps}
     >

@@ -87,8 +87,8 @@ export function ListItem({
       role={variant === 'link' ? 'link' : 'button'}
       label={accessibilityLabel ?? [overline, title, value].filter(Boolean).join(', ')}
       accessibilityHint={caption}
-      aria-busy={isLoading}
-      disabled={disabled || isLoading}
+      isLoading={isLoading}
+      disabled={disabled}
       onPress={onPress}
       style={rowStyle}
     >

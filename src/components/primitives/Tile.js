@@ -37,9 +37,9 @@ export function Tile({
       role={isOption ? 'radio' : 'button'}
       label={caption ? `${label}, ${caption}` : label}
       aria-checked={isSelected}
-      aria-busy={isLoading}
+      isLoading={isLoading}
       feedback="button"
-      disabled={disabled || isLoading}
+      disabled={disabled}
       onPress={handlePress}
       style={[styles.tile, isOption && styles.option, isSelected && styles.selected, style]}
     >

@@ -5,13 +5,14 @@ import { LAYOUT } from '../../design/spacing';
 
 /**
  * The base of every control: a role, a required accessible `label`, a 44 pt target and pressed
- * feedback. `feedback` is a key of PRESSED_STYLES.
+ * feedback. `feedback` is a key of PRESSED_STYLES. While `isLoading` it ignores presses.
  */
 export function Touchable({
   label,
   role = 'button',
   feedback = 'card',
   disabled,
+  isLoading,
   style,
   ...pressableProps
 }) {
@@ -19,7 +20,8 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
       style={({ pressed }) => [
         styles.target,
         style,
