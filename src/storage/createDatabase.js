@@ -3,7 +3,20 @@ import { TABLE_NAMES } from './entries';
 import { METADATA_KEY, decodeValue, encodeValue, findTableName, getShardKey } from './shards';
 import { Transaction } from './transaction';
 
-const DEFAULT_METADATA = { deviceId: null, serverClockOffsetMs: 0, photoQuality: 'high' };
+const DEFAULT_METADATA = {
+  deviceId: null,
+  photoQuality: 'high',
+  // Null while sync is off.
+  signedInUid: null,
+  // The account that the SyncRecords and the cursor describe. Null until the first sync.
+  syncedUid: null,
+  profileCreatedAt: null,
+  syncCursorMs: 0,
+  serverClockOffsetMs: 0,
+  lastSyncedAt: null,
+  // When the purge first saw each photo file that has no record.
+  orphanedAtByFileName: {},
+};
 
 async function readStoredState(keyValueStore) {
   const allKeys = await keyValueStore.getAllKeys();

@@ -10,7 +10,8 @@ const EMPTY_ENTRIES = {
     fieldValues: [],
     photos: [],
     draft: null,
-    // This device's edit that lost to a concurrent one.
+    // This device's latest edit that lost to a concurrent one. Earlier ones that the user has
+    // not reviewed yet wait in the optional `earlierKeptVersions`, latest first.
     keptVersion: null,
     syncRecords: [],
   },
@@ -27,6 +28,9 @@ const ENTITY_LAYOUTS = {
   photo: { tableName: 'placeEntries', property: 'photos', parentKey: 'placeId' },
   draft: { tableName: 'placeEntries', property: 'draft' },
 };
+
+/** Parents come before their children. */
+export const ENTITIES = Object.keys(ENTITY_LAYOUTS);
 
 export function createEmptyEntry(tableName, id) {
   return { id, ...EMPTY_ENTRIES[tableName] };
@@ -45,6 +49,19 @@ export function findRecord(entry, entity, recordId) {
   const { property, parentKey } = ENTITY_LAYOUTS[entity];
   if (!parentKey) return entry[property];
   return entry[property].find((record) => record.id === recordId) ?? null;
+}
+
+/** Returns `{entity, record, syncRecord}` for each SyncRecord that matches `predicate`. */
+export function listEntryItems(entry, predicate = () => true) {
+  return entry.syncRecords.filter(predicate).map((syncRecord) => ({
+    entity: syncRecord.entity,
+    record: findRecord(entry, syncRecord.entity, syncRecord.recordId),
+    syncRecord,
+  }));
+}
+
+export function listKeptVersions({ keptVersion, earlierKeptVersions = [] }) {
+  return keptVersion ? [keptVersion, ...earlierKeptVersions] : [];
 }
 
 export function findSyncRecord(entry, entity, recordId) {

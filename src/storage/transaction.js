@@ -1,12 +1,13 @@
 import { AppError } from '../domain/AppError';
 import { STORED_RECORD_SCHEMAS } from '../domain/schemas';
-import { advanceVersionVector, getNextUpdatedAt } from '../domain/versions';
+import { advanceVersionVector, getNextUpdatedAt, isLive, isNewerVersion } from '../domain/versions';
 import {
   createEmptyEntry,
   findRecord,
   findSyncRecord,
   getEntryId,
   getTableName,
+  listKeptVersions,
   replaceRecord,
   replaceSyncRecord,
 } from './entries';
@@ -77,8 +78,30 @@ export class Transaction {
 
     const record = parseRecord(entity, edited);
     this.putRecord(entity, record);
-    this.updateSyncRecord(entity, record, { dirty: true });
+    this.markDirty(entity, record);
     return record;
+  }
+
+  /**
+   * Stores a record from a backup, unless the stored one is at least as new. It keeps its version,
+   * so that a later edit from the cloud still replaces it. A deletion does not, whether it is
+   * stored already or is pulled before the record's upload. Returns whether it was stored.
+   */
+  restoreRecord(entity, backupRecord) {
+    const record = parseRecord(entity, backupRecord);
+    const storedRecord = this.getRecord(entity, record);
+
+    if (!storedRecord || isNewerVersion(record, storedRecord)) this.putRecord(entity, record);
+    else if (isLive(record) && !isLive(storedRecord)) this.editRecord(entity, record);
+    else return false;
+
+    this.markDirty(entity, record);
+    this.updateSyncRecord(entity, record, { isRestored: true });
+    return true;
+  }
+
+  markDirty(entity, key) {
+    this.updateSyncRecord(entity, key, { dirty: true, isRejected: undefined });
   }
 
   /** Stores a record that is already valid, leaving its version and its SyncRecord as they are. */
@@ -87,7 +110,11 @@ export class Transaction {
     this.changedEntries[getTableName(entity)].set(entry.id, entry);
   }
 
-  /** A SyncRecord's `changeTag` is that of the last version known to be in the cloud. */
+  /**
+   * A SyncRecord's `changeTag` is that of the last version known to be in the cloud. These keys
+   * are present only while they apply: `isRejected` (the rules refused the record), `isRestored`
+   * (it came from a backup) and `obsoleteAssetRef` (a purged photo's bytes are still in the cloud).
+   */
   updateSyncRecord(entity, key, changes) {
     const entry = replaceSyncRecord(this.getEntryOf(entity, key), {
       recordId: key.id,
@@ -101,9 +128,20 @@ export class Transaction {
     this.changedEntries[getTableName(entity)].set(entry.id, entry);
   }
 
+  /** Shows `keptVersion` ahead of the versions that are kept already. */
   setKeptVersion(placeId, keptVersion) {
+    const keptVersions = listKeptVersions(this.getEntry('placeEntries', placeId));
+    this.replaceKeptVersions(placeId, [keptVersion, ...keptVersions]);
+  }
+
+  removeKeptVersion(placeId) {
+    const keptVersions = listKeptVersions(this.getEntry('placeEntries', placeId));
+    this.replaceKeptVersions(placeId, keptVersions.slice(1));
+  }
+
+  replaceKeptVersions(placeId, [keptVersion = null, ...earlierKeptVersions]) {
     const entry = this.getEntry('placeEntries', placeId);
-    this.changedEntries.placeEntries.set(placeId, { ...entry, keptVersion });
+    this.changedEntries.placeEntries.set(placeId, { ...entry, keptVersion, earlierKeptVersions });
   }
 
   /** Metadata describes this device only: its id, its settings and its sync state. */

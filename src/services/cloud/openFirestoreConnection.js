@@ -1,0 +1,106 @@
+import {
+  Timestamp,
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocsFromServer,
+  onSnapshot,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
+
+import { throwCloudError, toCloudError } from './cloudErrors';
+
+// The collection of each entity is named by its plural: themes, fieldDefs, places and so on.
+const getCollectionPath = (uid, entity) => `users/${uid}/${entity}s`;
+
+const toDocumentData = (record) => ({ ...record, syncedAt: serverTimestamp() });
+
+// A snapshot also reflects this client's unacknowledged writes, which say nothing of the server.
+function selectServerDocuments(documents) {
+  return documents.filter(({ metadata }) => !metadata.hasPendingWrites);
+}
+
+/**
+ * Opens the transport of one sync session to the documents of `uid`. Methods reject with an
+ * `AppError`, but a write never settles while the server is unreachable. Pulled documents are
+ * decoded on demand, by their `data()`, so that the caller can spread that work over several tasks.
+ */
+export async function openFirestoreConnection({ firestore, liteFirestore }, uid) {
+  // Following the previous connection's disableNetwork, this skips the SDK's own backoff.
+  await enableNetwork(firestore);
+
+  const getRecordRef = (entity, id) => doc(firestore, getCollectionPath(uid, entity), id);
+
+  function createChangesQuery(entity, sinceMs) {
+    const recordsRef = collection(firestore, getCollectionPath(uid, entity));
+    return query(recordsRef, where('syncedAt', '>', Timestamp.fromMillis(sinceMs)));
+  }
+
+  // Lite requests bypass the SDK's cache and do not queue behind its streams.
+  async function readDocument(path) {
+    const snapshot = await lite.getDoc(lite.doc(liteFirestore, path)).catch(throwCloudError);
+    return snapshot.data() ?? null;
+  }
+
+  return {
+    readProfile: () => readDocument(`users/${uid}`),
+    readRecord: (entity, id) => readDocument(`${getCollectionPath(uid, entity)}/${id}`),
+
+    /** Resolves with the server's time of the write, in milliseconds. */
+    async writeHeartbeat(deviceId) {
+      const path = `users/${uid}/heartbeats/${deviceId}`;
+      await lite
+        .setDoc(lite.doc(liteFirestore, path), { syncedAt: lite.serverTimestamp() })
+        .catch(throwCloudError);
+      return Math.floor((await readDocument(path)).syncedAt.toMillis());
+    },
+
+    async fetchChanges(entity, sinceMs) {
+      const changesQuery = createChangesQuery(entity, sinceMs);
+      const snapshot = await getDocsFromServer(changesQuery).catch(throwCloudError);
+      return selectServerDocuments(snapshot.docs);
+    },
+
+    /** Calls `onChange({documents, isCurrent})` until the returned function is called. */
+    watchChanges(entity, sinceMs, { onChange, onError }) {
+      function handleSnapshot(snapshot) {
+        // A pending write leaves the query until the server stamps it. Absence is never deletion.
+        const changes = snapshot
+          .docChanges({ includeMetadataChanges: true })
+          .filter(({ type }) => type !== 'removed');
+        onChange({
+          documents: selectServerDocuments(changes.map((change) => change.doc)),
+          isCurrent: !snapshot.metadata.fromCache,
+        });
+      }
+
+      return onSnapshot(
+        createChangesQuery(entity, sinceMs),
+        { includeMetadataChanges: true },
+        handleSnapshot,
+        (error) => onError(toCloudError(error)),
+      );
+    },
+
+    writeRecord({ entity, record }) {
+      return setDoc(getRecordRef(entity, record.id), toDocumentData(record)).catch(throwCloudError);
+    },
+
+    /** Writes all of `items`, each `{entity, record}`, or none. */
+    writeRecords(items) {
+      const batch = writeBatch(firestore);
+      for (const { entity, record } of items) {
+        batch.set(getRecordRef(entity, record.id), toDocumentData(record));
+      }
+      return batch.commit().catch(throwCloudError);
+    },
+
+    close: () => disableNetwork(firestore),
+  };
+}

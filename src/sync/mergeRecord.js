@@ -1,0 +1,76 @@
+import { hasPhotoFiles, isRecordInUse } from './references';
+import { isSameVersion, resolveConflict } from './resolveConflict';
+
+function markSynced(transaction, entity, record) {
+  transaction.updateSyncRecord(entity, record, {
+    changeTag: record.changeTag,
+    dirty: false,
+    lastSyncedAt: transaction.timestamp,
+    isRejected: undefined,
+    isRestored: undefined,
+  });
+}
+
+/** Clears `dirty`, unless the record has been edited again since `record` was sent. */
+export function acknowledgeRecord(transaction, entity, record) {
+  const isCurrent = isSameVersion(transaction.getRecord(entity, record), record);
+  if (isCurrent && transaction.getSyncRecord(entity, record).dirty) {
+    markSynced(transaction, entity, record);
+  }
+}
+
+/** Joins a pulled photo with the state of its files on this device. */
+function addPhotoFileState(remote, local) {
+  // After cloud data was deleted, a ref that this device knew already points to nothing.
+  const hasNewRef = remote.remoteAssetRef && remote.remoteAssetRef !== local?.remoteAssetRef;
+  const isUploaded = hasNewRef || (remote.remoteAssetRef && local.uploadState === 'uploaded');
+  return {
+    ...remote,
+    localUri: local?.localUri ?? null,
+    thumbnailUri: local?.thumbnailUri ?? null,
+    uploadState: isUploaded ? 'uploaded' : 'pending',
+    unreferencedSince: local?.unreferencedSince ?? null,
+  };
+}
+
+function storeRemoteRecord(transaction, entity, remote, local) {
+  const hasFileState = entity === 'photo' && !remote.purged;
+  transaction.putRecord(entity, hasFileState ? addPhotoFileState(remote, local) : remote);
+  markSynced(transaction, entity, remote);
+}
+
+function reviveRecord(transaction, entity, remote, local) {
+  // The device that purged a photo also removes its bytes from the cloud.
+  const uploadReset = hasPhotoFiles(local) && { remoteAssetRef: null, uploadState: 'pending' };
+  transaction.putRecord(entity, remote);
+  transaction.editRecord(entity, { ...local, ...uploadReset });
+}
+
+/** Applies a valid record from the cloud. Merging a version again changes nothing. */
+export function mergeRecord(transaction, entity, remote) {
+  const local = transaction.getRecord(entity, remote);
+  const entry = transaction.getEntryOf(entity, remote);
+  const resolution = resolveConflict({
+    entity,
+    local,
+    remote,
+    deviceId: transaction.metadata.deviceId,
+    isRestored: transaction.getSyncRecord(entity, remote)?.isRestored,
+    isInUse: remote.purged && local && isRecordInUse(transaction.snapshot, entry, entity, local),
+  });
+
+  if (resolution === 'ignore') return;
+  if (resolution === 'acknowledge') {
+    // A backup can hold the cloud's version of a photo, but never its remoteAssetRef.
+    const isDirty = transaction.getSyncRecord(entity, remote)?.dirty;
+    if (isDirty && entity === 'photo') storeRemoteRecord(transaction, entity, remote, local);
+    else if (isDirty) markSynced(transaction, entity, remote);
+    return;
+  }
+  if (resolution === 'revive') {
+    reviveRecord(transaction, entity, remote, local);
+    return;
+  }
+  if (resolution === 'replaceAndKeep') transaction.setKeptVersion(local.id, local);
+  storeRemoteRecord(transaction, entity, remote, local);
+}

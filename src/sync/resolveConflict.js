@@ -1,0 +1,53 @@
+import { isLive, isNewerVersion, pickChanges } from '../domain/versions';
+
+/** What a user edits in a place record. */
+export const PLACE_CONTENT_KEYS = [
+  'themeId',
+  'name',
+  'rating',
+  'latitude',
+  'longitude',
+  'address',
+  'notesMarkdown',
+  'photoId',
+];
+
+/** A stub has the version of the tombstone that it replaces, and counts as the later of the two. */
+export function isSupersededBy(record, otherRecord) {
+  if (isNewerVersion(otherRecord, record)) return true;
+  return !isNewerVersion(record, otherRecord) && Boolean(otherRecord.purged) && !record.purged;
+}
+
+export function isSameVersion(record, otherRecord) {
+  return !isSupersededBy(record, otherRecord) && !isSupersededBy(otherRecord, record);
+}
+
+/** True if `local` holds an edit of this device that the author of `remote` had not seen. */
+function hasUnseenEdit(local, remote, deviceId) {
+  const isConcurrent = (local.versionVector[deviceId] ?? 0) > (remote.versionVector[deviceId] ?? 0);
+  return isConcurrent && Object.keys(pickChanges(local, remote, PLACE_CONTENT_KEYS)).length > 0;
+}
+
+/**
+ * Decides what a version from the cloud does to the local one.
+ *
+ * @param options.isRestored `local` came from a backup and is not uploaded yet.
+ * @param options.isInUse `local` belongs to a place or theme that this device still has.
+ * @returns One of:
+ *   - 'ignore': `local` is later.
+ *   - 'acknowledge': `local` has reached the cloud.
+ *   - 'replace': `remote` is later.
+ *   - 'replaceAndKeep': `remote` is later, and `local` becomes a kept version.
+ *   - 'revive': `remote` deletes what is still needed, so `local` is saved again on top of it.
+ */
+export function resolveConflict({ entity, local, remote, deviceId, isRestored, isInUse }) {
+  if (!local) return 'replace';
+  if (isSupersededBy(remote, local)) return 'ignore';
+  if (!isSupersededBy(local, remote)) return 'acknowledge';
+  if (!isLive(local)) return 'replace';
+
+  if (remote.deleted && isRestored) return 'revive';
+  if (remote.purged) return isInUse ? 'revive' : 'replace';
+  if (entity === 'place' && hasUnseenEdit(local, remote, deviceId)) return 'replaceAndKeep';
+  return 'replace';
+}

@@ -1,0 +1,81 @@
+import { AppError } from '../domain/AppError';
+
+/**
+ * Owns the timers, subscriptions and waits of work that can be cancelled. Closing the scope
+ * releases them all and rejects every guarded promise with `reason`, which ends the work.
+ */
+export function createTaskScope(clock) {
+  const cleanups = new Set();
+  let closeReason = null;
+
+  /** Runs `cleanup` when the scope closes. Returns the function that withdraws it. */
+  function onClose(cleanup) {
+    if (closeReason) cleanup(closeReason);
+    else cleanups.add(cleanup);
+    return () => cleanups.delete(cleanup);
+  }
+
+  function close(reason = new AppError('sync/cancelled', 'The task scope was closed')) {
+    if (closeReason) return;
+    closeReason = reason;
+    cleanups.forEach((cleanup) => cleanup(reason));
+    cleanups.clear();
+  }
+
+  /** Settles like `promise`, but rejects as soon as the scope closes. */
+  function guard(promise) {
+    return new Promise((resolve, reject) => {
+      const withdraw = onClose(reject);
+      promise.then(resolve, reject).then(withdraw);
+    });
+  }
+
+  /** Returns the function that cancels the timer. */
+  function startTimer(callback, delayMs) {
+    const handle = clock.setTimeout(() => {
+      withdraw();
+      callback();
+    }, delayMs);
+    const withdraw = onClose(() => clock.clearTimeout(handle));
+
+    return () => {
+      withdraw();
+      clock.clearTimeout(handle);
+    };
+  }
+
+  function sleep(delayMs) {
+    return guard(new Promise((resolve) => startTimer(resolve, delayMs)));
+  }
+
+  /** Like `guard`, but also rejects with 'cloud/offline' after `timeoutMs`. */
+  function guardWithTimeout(promise, timeoutMs) {
+    return new Promise((resolve, reject) => {
+      const cancelTimer = startTimer(() => reject(createTimeoutError(timeoutMs)), timeoutMs);
+      guard(promise).then(resolve, reject).then(cancelTimer);
+    });
+  }
+
+  /** Awaits `processChunk` for each chunk in turn, and lets the interface run in between. */
+  async function forEachChunk(chunks, processChunk) {
+    for (const [index, chunk] of chunks.entries()) {
+      if (index > 0) await sleep(0);
+      await processChunk(chunk);
+    }
+  }
+
+  return {
+    isClosed: () => closeReason !== null,
+    close,
+    onClose,
+    guard,
+    guardWithTimeout,
+    startTimer,
+    sleep,
+    forEachChunk,
+  };
+}
+
+export function createTimeoutError(timeoutMs) {
+  return new AppError('cloud/offline', `No response within ${timeoutMs} ms`);
+}
