@@ -27,6 +27,7 @@ function createAppProject(platform, testMatch) {
     setupFilesAfterEnv: [
       '<rootDir>/test/support/failOnConsoleOutput.js',
       '<rootDir>/test/support/mockNativeViews.js',
+      '<rootDir>/test/support/configureTestingLibrary.js',
     ],
   };
 }
