@@ -1,0 +1,51 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
+
+import { createPlatformServices } from '../../src/services/createPlatformServices';
+import { createFakeDeviceServices } from '../support/createFakeDeviceServices';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: {
+    expoConfig: { name: 'Pinfolio', version: '1.0.0', extra: { hasGoogleMapsApiKey: false } },
+  },
+}));
+jest.mock('expo-linking', () => ({ getInitialURL: async () => null, addEventListener: jest.fn() }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hideAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('react-native-maps', () => ({}));
+jest.mock('react-native-webview', () => ({}));
+
+test('provides every service that the fakes provide, and the cloud services', () => {
+  const expectedNames = [
+    ...Object.keys(createFakeDeviceServices()),
+    'cloud',
+    'geocoder',
+    'mediaStore',
+  ];
+
+  expect(Object.keys(createPlatformServices()).sort()).toEqual(expectedNames.sort());
+});
+
+test('keeps the splash screen visible until the app hides it', () => {
+  createPlatformServices();
+
+  expect(SplashScreen.preventAutoHideAsync).toHaveBeenCalled();
+  expect(SplashScreen.hideAsync).not.toHaveBeenCalled();
+});
+
+test('has map tiles without an API key only on iOS', () => {
+  expect(createPlatformServices().views.hasMapTiles).toBe(Platform.OS === 'ios');
+});
+
+test('has no address search without a Firebase configuration', async () => {
+  const search = createPlatformServices().geocoder.searchAddress('Lisbon', { near: null });
+
+  await expect(search).rejects.toMatchObject({ code: 'geocoder/unavailable' });
+});
