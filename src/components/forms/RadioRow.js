@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
-import { Text } from '../primitives/Text';
+import { RowText } from '../primitives/RowText';
 import { Touchable } from '../primitives/Touchable';
 
 /** `leading` is drawn between the ring and the label, for example a ThemeIcon. */
@@ -30,16 +30,7 @@ export function RadioRow({
         {isSelected ? <View style={styles.dot} /> : null}
       </View>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="subheading" color={isDestructive ? 'danger' : 'text'}>
-          {label}
-        </Text>
-        {caption ? (
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <RowText title={label} caption={caption} color={isDestructive ? 'danger' : 'text'} />
     </Touchable>
   );
 }
@@ -65,6 +56,5 @@ function createStyles(colors) {
     },
     selectedRing: { borderColor: colors.accentIcon },
     dot: { width: 10, height: 10, borderRadius: RADII.full, backgroundColor: colors.accentIcon },
-    texts: { flex: 1, gap: 2 },
   });
 }

@@ -5,7 +5,7 @@ import { DURATIONS_MS, createTransition } from '../../design/motion';
 import { RADII, SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
 import { useServices } from '../../store/AppContext';
-import { Text } from '../primitives/Text';
+import { RowText } from '../primitives/RowText';
 import { Touchable } from '../primitives/Touchable';
 
 const THUMB_TRAVEL = 20;
@@ -34,14 +34,7 @@ export function SwitchRow({ label, caption, value, onChange, disabled, style }) 
       onPress={toggleValue}
       style={[styles.row, style]}
     >
-      <View style={styles.texts}>
-        <Text variant="subheading">{label}</Text>
-        {caption ? (
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <RowText title={label} caption={caption} />
       <Animated.View style={[styles.track, isOn && styles.trackOn, TRACK_TRANSITION]}>
         <Animated.View
           style={[styles.thumb, isOn && styles.thumbOn, !isMotionReduced && THUMB_TRANSITION]}
@@ -60,7 +53,6 @@ function createStyles(colors) {
       gap: SPACING.lg,
       paddingVertical: SPACING.sm,
     },
-    texts: { flex: 1, gap: 2 },
     track: {
       width: 46,
       height: 26,

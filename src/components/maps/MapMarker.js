@@ -7,6 +7,7 @@ import { useStyles } from '../../design/useStyles';
 import { ThemeIcon } from '../themes/ThemeIcon';
 
 const TAIL_HEIGHT = 8;
+const TAIL_SIZE = 14;
 const HALO_WIDTH = 3;
 
 /** The `anchor` of a MapMarker: the tip of its tail. */
@@ -18,10 +19,10 @@ export function MapMarker({ theme, isSelected = false }) {
 
   return (
     <View collapsable={false} style={styles.frame}>
+      <View style={[styles.tail, { backgroundColor: theme.color }]} />
       <View style={[styles.halo, isSelected && { backgroundColor: withAlpha(theme.color, 0.35) }]}>
         <ThemeIcon theme={theme} size={isSelected ? 44 : 32} style={styles.circle} />
       </View>
-      <View style={styles.tail} />
     </View>
   );
 }
@@ -34,17 +35,19 @@ function createStyles(colors) {
       minHeight: LAYOUT.minTargetSize,
       alignItems: 'center',
       justifyContent: 'flex-end',
+      paddingBottom: TAIL_HEIGHT - HALO_WIDTH,
     },
     halo: { padding: HALO_WIDTH, borderRadius: RADII.full },
     circle: { borderWidth: 2, borderColor: colors.markerBorder, boxShadow: SHADOWS.small },
+    // A square behind the circle, rotated so that its corner touches the frame's lower edge.
     tail: {
-      marginTop: -HALO_WIDTH - 1,
-      borderTopWidth: TAIL_HEIGHT,
-      borderLeftWidth: 5,
-      borderRightWidth: 5,
-      borderTopColor: colors.markerBorder,
-      borderLeftColor: colors.transparent,
-      borderRightColor: colors.transparent,
+      position: 'absolute',
+      bottom: (TAIL_SIZE * (Math.SQRT2 - 1)) / 2,
+      width: TAIL_SIZE,
+      height: TAIL_SIZE,
+      borderWidth: 2,
+      borderColor: colors.markerBorder,
+      transform: [{ rotate: '45deg' }],
     },
   });
 }

@@ -16,8 +16,9 @@ export function OverlayWindow({ isClosing = false, onRequestClose, children }) {
     if (Platform.OS === 'ios') Keyboard.dismiss();
   }, []);
 
+  // FullWindowOverlay ignores the index of a child, so it gets one that is never flattened.
   const content = (
-    <GestureHandlerRootView style={[styles.fill, isClosing && styles.inert]}>
+    <GestureHandlerRootView collapsable={false} style={[styles.fill, isClosing && styles.inert]}>
       <View aria-hidden={isClosing} onAccessibilityEscape={onRequestClose} style={styles.fill}>
         {children}
       </View>

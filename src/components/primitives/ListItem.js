@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
 import { Icon } from './Icon';
+import { RowText } from './RowText';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,21 +48,13 @@ export function ListItem({
           <Icon name={icon} size={16} color={iconColor} />
         </View>
       ) : null}
-      <View style={styles.texts}>
-        {overline ? (
-          <Text variant="userLabel" color="textMuted">
-            {overline}
-          </Text>
-        ) : null}
-        <Text variant={titleVariant} color={titleColor}>
-          {title}
-        </Text>
-        {caption ? (
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <RowText
+        title={title}
+        overline={overline}
+        caption={caption}
+        variant={titleVariant}
+        color={titleColor}
+      />
       {trailing}
       {value ? (
         <Text color="textMuted" style={styles.value}>
@@ -116,7 +109,6 @@ function createStyles(colors) {
       borderWidth: 1,
       borderColor: colors.border,
     },
-    texts: { flex: 1, gap: 2 },
     value: { maxWidth: '40%' },
   });
 }
