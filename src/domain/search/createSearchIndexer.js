@@ -1,16 +1,12 @@
 import { foldText } from './foldText';
 import { listSearchableTexts } from './searchableTexts';
 
-/** The work between two pauses, in characters. It takes about a frame without a JIT. */
-const BATCH_COST = 100000;
-/** The fixed work for one place, in the same unit. */
-const ENTRY_COST = 100;
-const NO_FIELDS = [];
+const NO_ITEMS = [];
 
 function createEntry(place, fields) {
-  const name = foldText(place.name);
-  const otherTexts = listSearchableTexts(place, fields).map(({ text }) => foldText(text));
-  return { place, fields, name, otherText: otherTexts.join('\n') };
+  let otherText = '';
+  for (const { text } of listSearchableTexts(place, fields)) otherText += `${foldText(text)}\n`;
+  return { place, fields, name: foldText(place.name), otherText };
 }
 
 function compareEntryNames(first, second) {
@@ -19,34 +15,29 @@ function compareEntryNames(first, second) {
 }
 
 /**
- * Returns `buildIndex({themes, placesByThemeId, fieldsByThemeId}, pause)`, which resolves with the
- * index that `searchPlaces` takes. It awaits `pause()` between batches, so that the interface stays
- * responsive. Folded text is cached by the identity of a place, so a rebuild folds only the edits.
+ * Returns `buildIndex({themes, placesByThemeId, fieldsByThemeId}, scheduler)`, which resolves with
+ * the index that `searchPlaces` takes. `scheduler` is from `createTaskScheduler`. Folded text is
+ * cached by the identity of a place, so a rebuild folds only what has changed.
  */
 export function createSearchIndexer() {
   const entryByPlace = new WeakMap();
 
-  return async function buildIndex({ themes, placesByThemeId, fieldsByThemeId }, pause) {
-    const index = [];
-    let batchCost = 0;
+  function getEntry(place, fields) {
+    const cachedEntry = entryByPlace.get(place);
+    if (cachedEntry?.fields === fields) return cachedEntry;
 
+    const entry = createEntry(place, fields);
+    entryByPlace.set(place, entry);
+    return entry;
+  }
+
+  return async function buildIndex({ themes, placesByThemeId, fieldsByThemeId }, scheduler) {
+    const index = [];
     for (const theme of themes) {
       const entries = [];
-      for (const place of placesByThemeId.get(theme.id) ?? []) {
-        const fields = fieldsByThemeId.get(place.themeId) ?? NO_FIELDS;
-        let entry = entryByPlace.get(place);
-        if (entry?.fields !== fields) {
-          entry = createEntry(place, fields);
-          entryByPlace.set(place, entry);
-          batchCost += ENTRY_COST + entry.otherText.length;
-        }
-        entries.push(entry);
-
-        if (batchCost > BATCH_COST) {
-          batchCost = 0;
-          await pause();
-        }
-      }
+      await scheduler.forEach(placesByThemeId.get(theme.id) ?? NO_ITEMS, (place) => {
+        entries.push(getEntry(place, fieldsByThemeId.get(place.themeId) ?? NO_ITEMS));
+      });
       // Sorting here spares every keystroke a sort.
       index.push({ theme, entries: entries.sort(compareEntryNames) });
     }

@@ -1,5 +1,6 @@
 import { createSearchIndexer } from '../../../src/domain/search/createSearchIndexer';
 import { searchPlaces } from '../../../src/domain/search/searchPlaces';
+import { createTaskScheduler } from '../../../src/domain/taskScheduler';
 import { saveTheme } from '../../../src/store/themeActions';
 import { addPlace, addTheme, createTestApp, getCollection } from '../../support/factories';
 
@@ -13,8 +14,12 @@ beforeEach(async () => {
   buildIndex = createSearchIndexer();
 });
 
+function getIndex() {
+  return buildIndex(getCollection(app), createTaskScheduler(app.services.clock));
+}
+
 async function findGroups(query) {
-  return searchPlaces(await buildIndex(getCollection(app), async () => {}), query);
+  return searchPlaces(await getIndex(), query);
 }
 
 async function findNames(query) {
@@ -137,27 +142,23 @@ describe('order', () => {
 });
 
 describe('indexing', () => {
-  beforeEach(async () => {
-    for (let index = 0; index < 12; index++) {
-      await addPlace(app, theme, { notesMarkdown: 'long text '.repeat(2000) });
-    }
-  });
-
-  test('pauses between batches', async () => {
-    const pause = jest.fn();
-
-    await buildIndex(getCollection(app), pause);
-
-    expect(pause).toHaveBeenCalledTimes(2);
-  });
-
-  test('needs no pause to rebuild after one edit', async () => {
-    const pause = jest.fn();
-    await findNames('text');
+  test('yields to the interface once a time slice is used up', async () => {
+    let timeMs = 0;
+    const clock = { now: () => (timeMs += 100), setTimeout: jest.fn((callback) => callback()) };
     await addPlace(app, theme);
 
-    await buildIndex(getCollection(app), pause);
+    await buildIndex(getCollection(app), createTaskScheduler(clock));
 
-    expect(pause).not.toHaveBeenCalled();
+    expect(clock.setTimeout).toHaveBeenCalled();
+  });
+
+  test('reuses the folded text of the places that have not changed', async () => {
+    await addPlace(app, theme, { name: 'Alfama' });
+    const [{ entries: previousEntries }] = await getIndex();
+
+    await addPlace(app, theme, { name: 'Baixa' });
+
+    const [{ entries }] = await getIndex();
+    expect(entries[0]).toBe(previousEntries[0]);
   });
 });
