@@ -17,6 +17,11 @@ export function wrapLongitude(longitude) {
   return longitude - 360 * Math.round(longitude / 360);
 }
 
+/** A map that is panned across the antimeridian can report a longitude beyond it. */
+export function wrapPosition({ latitude, longitude }) {
+  return { latitude, longitude: wrapLongitude(longitude) };
+}
+
 export function clampLatitude(latitude) {
   return Math.max(-MAX_MAP_LATITUDE, Math.min(MAX_MAP_LATITUDE, latitude));
 }

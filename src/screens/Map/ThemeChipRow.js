@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+
+import { Chip } from '../../components/primitives/Chip';
+import { ChipRow } from '../../components/primitives/ChipRow';
+import { LAYOUT } from '../../design/spacing';
+import { formatCount } from '../../domain/counts';
+import { hasLocation } from '../../domain/geo';
+
+const ALL_THEMES = { id: null, name: 'All' };
+// A chip cuts its label at the end, where the count is.
+const MAX_NAME_LENGTH = 22;
+
+function countPins(placesByThemeId) {
+  const pinCountByThemeId = new Map();
+  let totalCount = 0;
+  placesByThemeId.forEach((places, themeId) => {
+    const pinCount = places.filter(hasLocation).length;
+    pinCountByThemeId.set(themeId, pinCount);
+    totalCount += pinCount;
+  });
+  return pinCountByThemeId.set(ALL_THEMES.id, totalCount);
+}
+
+function shortenName(name) {
+  const characters = [...name];
+  if (characters.length <= MAX_NAME_LENGTH) return name;
+  return `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…`;
+}
+
+/** `selectedThemeId` and the argument of `onSelect` are null for all themes. */
+export function ThemeChipRow({ themes, placesByThemeId, selectedThemeId, onSelect }) {
+  const pinCountByThemeId = useMemo(() => countPins(placesByThemeId), [placesByThemeId]);
+  if (themes.length === 0) return null;
+
+  return (
+    <ChipRow inset={LAYOUT.floatingGutter}>
+      {[ALL_THEMES, ...themes].map(({ id, name, color }) => {
+        const pinCount = pinCountByThemeId.get(id) ?? 0;
+        return (
+          <Chip
+            key={id ?? 'all'}
+            label={`${shortenName(name)} · ${pinCount.toLocaleString('en')}`}
+            accessibilityLabel={`${name}, ${formatCount(pinCount, 'pinned place')}`}
+            dotColor={color}
+            isFloating
+            isSelected={id === selectedThemeId}
+            onPress={() => onSelect(id)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}
