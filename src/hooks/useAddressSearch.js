@@ -6,7 +6,9 @@ import { useIsOnline, useServices } from '../store/AppContext';
 
 const DEBOUNCE_MS = 300;
 const NO_RESULTS = [];
-const OFFLINE_ERROR = new AppError('geocoder/unavailable', 'The device is offline');
+
+/** What the geocoder would throw, without the wait for its timeout. */
+export const OFFLINE_ERROR = new AppError('geocoder/unavailable', 'The device is offline');
 
 /**
  * Searches for `text` once typing pauses, biased to the position or null that `getNearPosition`
