@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 
 import { addPhoto } from '../../src/store/photoActions';
-import { generateCollection } from './generateCollection.mjs';
+import { generateCollection } from './generateCollection';
 import { HARD_COLLECTION } from './hardCollection';
 import samplePlaces from './samplePlaces.json';
 import sampleThemes from './sampleThemes.json';
