@@ -145,7 +145,7 @@ export function createSyncEngine(services, database) {
       } finally {
         disconnectionCount -= 1;
         if (workIndex) startAttempt();
-        else if (database.getSnapshot() && !engineScope.isClosed()) activate();
+        else if (database.getSnapshot() && engineScope?.isClosed() === false) activate();
       }
     },
 

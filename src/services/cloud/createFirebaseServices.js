@@ -5,7 +5,11 @@ import {
   signInWithCustomToken,
   signOut,
 } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
@@ -69,7 +73,10 @@ export async function createFirebaseServices(options) {
   const clients = {
     app,
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    // The local database has every record, so the SDK need not retain what no listener holds.
+    firestore: initializeFirestore(app, {
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+    }),
     liteFirestore: getLiteFirestore(app),
     functions: getFunctions(app),
   };

@@ -26,6 +26,25 @@ function selectServerDocuments(documents) {
   return documents.filter(({ metadata }) => !metadata.hasPendingWrites);
 }
 
+// A snapshot from the cache can hold documents that the server no longer has, so its changes are
+// held back until the server has confirmed the result.
+function createSnapshotHandler(onChange) {
+  const changedDocumentById = new Map();
+
+  return function handleSnapshot(snapshot) {
+    for (const change of snapshot.docChanges({ includeMetadataChanges: true })) {
+      // A pending write also leaves the query, until it is stamped. Absence is never deletion.
+      if (change.type === 'removed') changedDocumentById.delete(change.doc.id);
+      else changedDocumentById.set(change.doc.id, change.doc);
+    }
+
+    const isCurrent = !snapshot.metadata.fromCache;
+    const documents = isCurrent ? selectServerDocuments([...changedDocumentById.values()]) : [];
+    if (isCurrent) changedDocumentById.clear();
+    onChange({ documents, isCurrent });
+  };
+}
+
 /**
  * Opens the transport of one sync session to the documents of `uid`. Methods reject with an
  * `AppError`, but a write never settles while the server is unreachable. Pulled documents are
@@ -69,21 +88,10 @@ export async function openFirestoreConnection({ firestore, liteFirestore }, uid)
 
     /** Calls `onChange({documents, isCurrent})` until the returned function is called. */
     watchChanges(entity, sinceMs, { onChange, onError }) {
-      function handleSnapshot(snapshot) {
-        // A pending write leaves the query until the server stamps it. Absence is never deletion.
-        const changes = snapshot
-          .docChanges({ includeMetadataChanges: true })
-          .filter(({ type }) => type !== 'removed');
-        onChange({
-          documents: selectServerDocuments(changes.map((change) => change.doc)),
-          isCurrent: !snapshot.metadata.fromCache,
-        });
-      }
-
       return onSnapshot(
         createChangesQuery(entity, sinceMs),
         { includeMetadataChanges: true },
-        handleSnapshot,
+        createSnapshotHandler(onChange),
         (error) => onError(toCloudError(error)),
       );
     },

@@ -37,9 +37,11 @@ export function createFakeCloudServer({ now = Date.now } = {}) {
       getAccount(uid).documents.set(`${entity}/${record.id}`, document);
     }
     for (const watcher of watchers) {
-      const records = items.filter(({ entity }) => entity === watcher.entity);
-      if (watcher.uid !== uid || records.length === 0) continue;
-      watcher.onRecords(records.map(({ entity, record }) => findRecord(uid, entity, record.id)));
+      const watchedItems = items.filter(({ entity }) => entity === watcher.entity);
+      if (watcher.uid !== uid || watchedItems.length === 0) continue;
+      watcher.onRecords(
+        watchedItems.map(({ entity, record }) => findRecord(uid, entity, record.id)),
+      );
     }
   }
 

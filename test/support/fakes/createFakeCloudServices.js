@@ -7,9 +7,14 @@ const toDocuments = (records) => records.map((record) => ({ data: () => record }
 /**
  * `{cloud, mediaStore}` of one device, on an in-memory `server`. The device starts signed out;
  * sign in with `createFakeIdentity`. Hand the same instance to a second app to simulate a restart.
- * It uses no Jest globals, so the benchmarks can use it too.
+ * `awaitLatency` delays each message in either direction. It uses no Jest globals, so the
+ * benchmarks can use it too.
  */
-export function createFakeCloudServices({ files, server = createFakeCloudServer() }) {
+export function createFakeCloudServices({
+  files,
+  server = createFakeCloudServer(),
+  awaitLatency = async () => {},
+}) {
   const watchers = new Set();
   const counts = { documentReads: 0, writeRequests: 0, connections: 0 };
   let signedInUid = null;
@@ -17,8 +22,11 @@ export function createFakeCloudServices({ files, server = createFakeCloudServer(
   let losesAcknowledgements = false;
 
   async function sendRequest(handleRequest) {
+    await awaitLatency();
     if (!isReachable) throw new AppError('cloud/offline', 'The fake cloud is unreachable');
-    return handleRequest();
+    const response = await handleRequest();
+    await awaitLatency();
+    return response;
   }
 
   function countReads(records) {
@@ -28,15 +36,17 @@ export function createFakeCloudServices({ files, server = createFakeCloudServer(
 
   // As in the Firestore SDK, a write that gets no response never settles.
   async function writeRecords(uid, items) {
+    await awaitLatency();
     if (!isReachable) return createPendingPromise();
     counts.writeRequests += 1;
     server.writeRecords(uid, items);
+    await awaitLatency();
     return losesAcknowledgements ? createPendingPromise() : undefined;
   }
 
   function watchChanges(uid, entity, sinceMs, { onChange, onError }) {
     async function deliver(listRecords) {
-      await Promise.resolve();
+      await awaitLatency();
       if (!watchers.has(deliverAll)) return;
       try {
         const isCurrent = isReachable && !losesAcknowledgements;

@@ -1,0 +1,104 @@
+import { createApp, startApp } from '../../../src/store/createApp';
+import { addPhoto } from '../../../src/store/photoActions';
+import { savePlace } from '../../../src/store/placeActions';
+import { TABLE_NAMES, listEntryItems } from '../../../src/storage/entries';
+import { toCloudRecord } from '../../../src/sync/documents';
+import { createJpegBytes } from '../fakes/createFakeImages';
+
+const stopFunctionByApp = new Map();
+
+afterEach(stopAllApps);
+
+export function stopApp(app) {
+  stopFunctionByApp.get(app)();
+  stopFunctionByApp.delete(app);
+}
+
+export function stopAllApps() {
+  [...stopFunctionByApp.keys()].forEach(stopApp);
+}
+
+/** Resolves once `predicate` holds for the state of the zustand `store`. */
+export function waitForState(store, predicate) {
+  return new Promise((resolve) => {
+    function checkState(state) {
+      if (!predicate(state)) return;
+      unsubscribe();
+      resolve(state);
+    }
+    const unsubscribe = store.subscribe(checkState);
+    checkState(store.getState());
+  });
+}
+
+export function waitForStatus(app, expectedStatus) {
+  return waitForState(app.syncStore, ({ status }) => status === expectedStatus);
+}
+
+/** Runs an app without its interface until the test ends. */
+export async function launchApp(services) {
+  const app = createApp(services);
+  stopFunctionByApp.set(app, startApp(app));
+  await waitForState(app.collectionStore, ({ status }) => status === 'ready');
+  return app;
+}
+
+export function getSyncState(app) {
+  return app.syncStore.getState();
+}
+
+/** Returns a list that receives the current status and each later one. */
+export function recordStatuses(app) {
+  const statuses = [getSyncState(app).status];
+  app.syncStore.subscribe(({ status }) => status !== statuses.at(-1) && statuses.push(status));
+  return statuses;
+}
+
+export function getPlaceEntry(app, placeId) {
+  return app.database.getSnapshot().placeEntries.get(placeId);
+}
+
+export function editPlace(app, placeId, changes) {
+  return savePlace(app, { id: placeId, changes });
+}
+
+/** Stores a photo for the place, which does not refer to it yet. */
+export async function addTestPhoto(app, placeId) {
+  const { files } = app.services;
+  const uri = files.getCacheUri('picked.jpg');
+  await files.writeBytes(uri, await createJpegBytes());
+  return addPhoto(app, placeId, uri);
+}
+
+export async function attachTestPhoto(app, placeId) {
+  const photo = await addTestPhoto(app, placeId);
+  await editPlace(app, placeId, { photoId: photo.id });
+  return photo;
+}
+
+export function readDocumentFile({ services: { files } }, relativePath) {
+  return files.readBytes(files.getDocumentUri(relativePath));
+}
+
+export function listPhotoFiles({ services: { files } }) {
+  return files.listNames(files.getDocumentUri('photos'));
+}
+
+/** Maps `entity/id` to the synced fields of each record on the device. */
+export function getSyncedRecords(app) {
+  const snapshot = app.database.getSnapshot();
+  const entries = TABLE_NAMES.flatMap((tableName) => [...snapshot[tableName].values()]);
+  return Object.fromEntries(
+    entries
+      .flatMap((entry) => listEntryItems(entry))
+      .map(({ entity, record }) => [`${entity}/${record.id}`, toCloudRecord(entity, record)]),
+  );
+}
+
+/** Asserts that every device is synced and holds the same records. */
+export function expectConvergence(apps) {
+  for (const app of apps) {
+    expect(getSyncState(app)).toMatchObject({ status: 'synced', pendingCount: 0, error: null });
+    expect(getSyncedRecords(app)).toEqual(getSyncedRecords(apps[0]));
+  }
+}
