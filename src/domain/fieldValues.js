@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { createTextSchema } from './textSchema';
 
 export const FIELD_TYPES = ['toggle', 'text', 'number', 'link', 'date'];
 
-const boundedTextSchema = z
-  .string()
-  .min(1)
-  .max(LIMITS.valueLength, `Use at most ${LIMITS.valueLength.toLocaleString('en')} characters`);
+const boundedTextSchema = createTextSchema(LIMITS.valueLength).min(1);
 
 /** What a field of each type can hold. A blank value is `null` for every type. */
 export const VALUE_SCHEMAS = {

@@ -1,4 +1,4 @@
-/** Lengths are in UTF-16 code units. Counts apply to what the user adds, never to a pull. */
+/** Lengths are in code points. Counts apply to what the user adds, never to a pull. */
 export const LIMITS = {
   placeCount: 50000,
   themeCount: 500,

@@ -2,10 +2,7 @@ import { z } from 'zod';
 import { FIELD_TYPES, getFieldValueId } from './fieldValues';
 import { LIMITS } from './limits';
 import { getNameKey } from './names';
-
-function createTextSchema(maxLength, stringSchema = z.string()) {
-  return stringSchema.max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`);
-}
+import { createTextSchema } from './textSchema';
 
 function createNameSchema(maxLength, emptyMessage) {
   return createTextSchema(maxLength, z.string().trim().min(1, emptyMessage));

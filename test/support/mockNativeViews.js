@@ -1,3 +1,8 @@
+import { Dimensions } from 'react-native';
+
+// Jest's default window is as wide as a tablet.
+Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -13,4 +18,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 92 }),
+}));
+
+// The library's scroll view needs a native view handle, which the test renderer lacks.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  default: jest.requireActual('@gorhom/bottom-sheet').default,
+  BottomSheetScrollView: require('react-native').ScrollView,
 }));
