@@ -1,10 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { useToast } from '../components/feedback/ToastContext';
 import { useColors } from '../design/useColors';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
-import { useCollection } from '../store/AppContext';
+import { useApp, useCollection } from '../store/AppContext';
+import { recoverCameraPhoto } from '../store/cameraActions';
 import { IncomingFileHandler } from './IncomingFileHandler';
 import { RootStack } from './RootStack';
 
@@ -24,9 +26,15 @@ function useNavigationColors() {
 
 /** Mounts the screens once the collection has loaded, so none of them mistakes it for empty. */
 export function AppNavigation() {
+  const app = useApp();
+  const toast = useToast();
   const isLoaded = useCollection((collection) => collection.status === 'ready');
   const [isReady, setIsReady] = useState(false);
   const navigationColors = useNavigationColors();
+
+  useEffect(() => {
+    if (isLoaded) recoverCameraPhoto(app).catch(toast.showError);
+  }, [app, isLoaded, toast]);
 
   if (!isLoaded) return <LaunchScreen />;
 

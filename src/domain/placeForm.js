@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { formatFieldInput, parseFieldInput } from './fieldInput';
+import { readFieldValue } from './fieldValues';
+import { placeSchema } from './schemas';
+import { appendLabelledValues, transferValues } from './valueTransfer';
+import { pickChanges } from './versions';
+
+// The place editor's form holds the editable properties of a place, `inputs` (by field id), and
+// `carriedValues`: values of a previous theme that will be appended to the notes on saving.
+
+const BLANK_PROPERTIES = {
+  name: '',
+  themeId: null,
+  rating: 0,
+  photoId: null,
+  notesMarkdown: '',
+  latitude: null,
+  longitude: null,
+  address: null,
+};
+const PROPERTY_KEYS = Object.keys(BLANK_PROPERTIES);
+
+export const NOTES_OVERFLOW_MESSAGE =
+  'The notes are too long to take the values that the new theme has no field for. Shorten them first.';
+
+function createInputs(place, fields, locale) {
+  return Object.fromEntries(
+    fields.map((field) => {
+      const value = readFieldValue(place?.fieldValues ?? [], field);
+      return [field.id, formatFieldInput(value, field.type, locale)];
+    }),
+  );
+}
+
+/** Returns the form of `place`, or a blank one if it is null. */
+export function createPlaceForm(place, fields, locale) {
+  const properties = PROPERTY_KEYS.map((key) => [key, (place ?? BLANK_PROPERTIES)[key]]);
+  const inputs = createInputs(place, fields, locale);
+  return { ...Object.fromEntries(properties), inputs, carriedValues: [] };
+}
+
+/** Returns only what the user changed: an empty object if nothing. */
+export function getFormChanges(originalForm, form) {
+  const changes = pickChanges(originalForm, form, PROPERTY_KEYS);
+
+  // A position and its address are one value, which must never mix two devices' edits.
+  const { latitude, longitude, address } = form;
+  if ('latitude' in changes || 'longitude' in changes || 'address' in changes) {
+    Object.assign(changes, { latitude, longitude, address });
+  }
+
+  const changedInputs = Object.entries(form.inputs).filter(
+    ([fieldId, input]) =>
+      'themeId' in changes || (input ?? '') !== (originalForm.inputs[fieldId] ?? ''),
+  );
+  if (changedInputs.length > 0) changes.inputs = Object.fromEntries(changedInputs);
+  if (form.carriedValues.length > 0) changes.carriedValues = form.carriedValues;
+  return changes;
+}
+
+export function applyFormChanges(form, changes) {
+  return { ...form, ...changes, inputs: { ...form.inputs, ...changes.inputs } };
+}
+
+/**
+ * Returns the `themeId`, `inputs` and `carriedValues` of the form in `targetTheme`, or null if the
+ * notes could not take the values that it has no field for.
+ */
+export function changeFormTheme(form, { place, fields, targetTheme, locale }) {
+  const labelledValues = fields.map(({ id, label, type }) => ({
+    label,
+    value: parseFieldInput(form.inputs[id], type, locale).value,
+  }));
+  const { valueByFieldId, unmatchedValues, exceedsNotesLimit } = transferValues(
+    [...labelledValues, ...form.carriedValues],
+    targetTheme.fields,
+    form.notesMarkdown,
+  );
+  if (exceedsNotesLimit) return null;
+
+  const inputs = createInputs(place, targetTheme.fields, locale);
+  for (const { id, type } of targetTheme.fields) {
+    if (id in valueByFieldId) inputs[id] = formatFieldInput(valueByFieldId[id], type, locale);
+  }
+  return { themeId: targetTheme.id, inputs, carriedValues: unmatchedValues };
+}
+
+/** Validates the form of a place whose theme has `fields`. Issues come in the order of the form. */
+export function createPlaceFormSchema(fields, locale) {
+  const { name, notesMarkdown } = placeSchema.shape;
+
+  function checkForm(form, context) {
+    const addIssue = (path, message) =>
+      message && context.addIssue({ code: 'custom', path, message });
+    const getMessage = (schema, value) => schema.safeParse(value).error?.issues[0].message;
+    const fullNotes = appendLabelledValues(form.notesMarkdown, form.carriedValues);
+
+    addIssue(['name'], getMessage(name, form.name));
+    addIssue(['themeId'], form.themeId ? null : 'Choose a theme');
+    addIssue(
+      ['notesMarkdown'],
+      getMessage(notesMarkdown, form.notesMarkdown) ??
+        (getMessage(notesMarkdown, fullNotes) && NOTES_OVERFLOW_MESSAGE),
+    );
+    for (const { id, type } of fields) {
+      addIssue(['inputs', id], parseFieldInput(form.inputs[id], type, locale).errorMessage);
+    }
+  }
+
+  return z.looseObject({}).superRefine(checkForm);
+}
+
+/** Turns the changes of a valid form into the `changes` and `valueByFieldId` of `savePlace`. */
+export function createPlaceEdit(formChanges, { latestPlace, fields, locale }) {
+  const { inputs = {}, carriedValues, ...changes } = formChanges;
+  if (carriedValues) {
+    const notesMarkdown = changes.notesMarkdown ?? latestPlace?.notesMarkdown ?? '';
+    changes.notesMarkdown = appendLabelledValues(notesMarkdown, carriedValues);
+  }
+  const values = fields
+    .filter(({ id }) => id in inputs)
+    .map(({ id, type }) => [id, parseFieldInput(inputs[id], type, locale).value]);
+  return { changes, valueByFieldId: Object.fromEntries(values) };
+}

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { useToast } from '../../components/feedback/ToastContext';
+import { createDraft } from '../../domain/placeDraft';
+import { createPlaceEdit, createPlaceFormSchema, getFormChanges } from '../../domain/placeForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSaveAction } from '../../hooks/useSaveAction';
+import { useApp } from '../../store/AppContext';
+import { discardDraft } from '../../store/draftActions';
+import { savePlace } from '../../store/placeActions';
+import { selectFields } from '../../store/selectors';
+import { createEditorState, readStoredPlace } from './createEditorState';
+import { useDraftAutosave } from './useDraftAutosave';
+
+function showSavedPlace(navigation, placeId) {
+  const previousRoute = navigation.getState().routes.at(-2);
+  const isAboveDetail =
+    previousRoute.name === 'PlaceDetail' && previousRoute.params.placeId === placeId;
+  if (isAboveDetail) navigation.goBack();
+  else navigation.replace('PlaceDetail', { placeId });
+}
+
+export function usePlaceEditor(params) {
+  const app = useApp();
+  const { locale } = app.services;
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [state] = useState(() => createEditorState(app, params));
+  const { placeId, place, storedForm, originalForm, defaultValues } = state;
+  const [isProcessingPhoto, setIsProcessingPhoto] = useState(false);
+
+  const getFields = ({ themeId }) => selectFields(app.collectionStore.getState(), themeId);
+  const isChanged = (values) => Object.keys(getFormChanges(originalForm, values)).length > 0;
+
+  const form = useForm({
+    defaultValues,
+    resolver: (values, ...options) =>
+      zodResolver(createPlaceFormSchema(getFields(values), locale))(values, ...options),
+  });
+  const hasChanges = useWatch({
+    control: form.control,
+    defaultValue: defaultValues,
+    compute: isChanged,
+  });
+
+  const { storeDraft, stopAutosave } = useDraftAutosave(form, {
+    placeId,
+    isChanged,
+    toDraft: (values) =>
+      createDraft({ id: placeId, isNewPlace: !place }, getFormChanges(storedForm, values)),
+  });
+
+  const { dialogProps, disableGuard } = useDiscardGuard(hasChanges || isProcessingPhoto, () => {
+    stopAutosave();
+    discardDraft(app, placeId).catch(toast.showError);
+  });
+
+  const { runSave, isSaving, errorMessage } = useSaveAction(async (values) => {
+    const edit = createPlaceEdit(getFormChanges(storedForm, values), {
+      latestPlace: readStoredPlace(app, placeId),
+      fields: getFields(values),
+      locale,
+    });
+    await savePlace(app, { id: placeId, ...edit });
+    stopAutosave();
+    disableGuard();
+    toast.showSuccess('Place saved');
+    showSavedPlace(navigation, placeId);
+  });
+
+  return {
+    form,
+    placeId,
+    place,
+    isProcessingPhoto,
+    setIsProcessingPhoto,
+    storeDraft,
+    isSaving,
+    errorMessage,
+    submitForm: (onInvalid) => form.handleSubmit(runSave, onInvalid)(),
+    discardDialogProps: dialogProps,
+  };
+}
