@@ -19,7 +19,7 @@ function normalizeSymbols(text) {
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
     .replace(/，/g, ',')
-    .replace(/^[\s([]+|[\s)\].]+$/g, '')
+    .trim()
     .replace(/^LAT(?:ITUDE)?\s*[:=]?\s*(.*?)(?:LONGITUDE|LONG?|LNG)\s*[:=]?\s*/, '$1');
 }
 
@@ -68,7 +68,7 @@ export function parseAngle(text) {
 /** Parses text that consists of a coordinate pair, latitude first unless hemispheres are given. */
 export function parseCoordinatePair(text) {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const pair = normalizeSymbols(text);
+  const pair = normalizeSymbols(text.replace(/^[\s([]+|[\s)\].]+$/g, ''));
   const angles =
     matchDecimalPair(pair) ?? matchHemispherePair(pair) ?? SIGNED_ANGLE_PAIR.exec(pair)?.slice(1);
   return angles ? createPosition(convertToDegrees(angles[0]), convertToDegrees(angles[1])) : null;

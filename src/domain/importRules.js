@@ -1,0 +1,12 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** `fileBytes` applies to each chosen file, `inflatedBytes` to all archives of one import. */
+export const IMPORT_LIMITS = {
+  fileBytes: 50 * BYTES_PER_MEGABYTE,
+  inflatedBytes: 200 * BYTES_PER_MEGABYTE,
+};
+
+/** A place that the user deleted stays deleted, but an undone import can be repeated. */
+export function canImportOver(storedPlace) {
+  return !storedPlace || storedPlace.purged || storedPlace.deletionCause === 'importUndo';
+}

@@ -1,0 +1,58 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { useToast } from '../../components/feedback/ToastContext';
+import { NavigationBar } from '../../components/navigation/NavigationBar';
+import { Screen } from '../../components/primitives/Screen';
+import { formatCount } from '../../domain/counts';
+import { BusyState } from './BusyState';
+import { PlanPreview } from './PlanPreview';
+import { RunState } from './RunState';
+import { useImportPlan } from './useImportPlan';
+import { useImportRun } from './useImportRun';
+
+export function BulkImportScreen({ navigation, route }) {
+  const { files } = route.params;
+  const toast = useToast();
+  const { plan, error } = useImportPlan(files);
+  const { run, start, cancel, undo } = useImportRun();
+  const fileText = files.length === 1 ? files[0].name : formatCount(files.length, 'file');
+  const close = () => navigation.goBack();
+
+  // Leaving halfway would keep an arbitrary part of the places, so it cancels the import instead.
+  usePreventRemove(run.status === 'storing' || run.status === 'undoing', cancel);
+
+  useEffect(() => {
+    if (run.status !== 'undone') return;
+    toast.showInfo('Import undone. Your collection is as it was.');
+    navigation.goBack();
+  }, [navigation, run.status, toast]);
+
+  function renderContent() {
+    if (error) {
+      return (
+        <ErrorState
+          error={error}
+          icon="document-outline"
+          title={
+            files.length === 1 ? 'This file can’t be imported' : 'These files can’t be imported'
+          }
+          action={{ label: 'Close', accessibilityLabel: 'Close import', onPress: close }}
+        />
+      );
+    }
+    if (!plan) return <BusyState title="Reading your places" message={fileText} onCancel={close} />;
+    if (run.status === 'idle') {
+      return <PlanPreview plan={plan} fileText={fileText} onImport={start} onClose={close} />;
+    }
+    return <RunState run={run} onRetry={start} onCancel={cancel} onUndo={undo} onClose={close} />;
+  }
+
+  return (
+    <Screen>
+      <NavigationBar title="Import places" variant="modal" onBack={close} />
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useRef, useState } from 'react';
+
+import { useApp } from '../../store/AppContext';
+import { storeImport, undoImport } from '../../store/importActions';
+
+/**
+ * Stores planned themes, and takes them out again on cancel or undo. `run.status` is 'idle',
+ * 'storing', 'stored', 'storeFailed', 'undoing', 'undone' or 'undoFailed'.
+ */
+export function useImportRun() {
+  const app = useApp();
+  const [run, setRun] = useState({ status: 'idle', themes: [], addedCount: 0, progress: 0 });
+  const addedPlaceIdsRef = useRef([]);
+  const controllerRef = useRef(null);
+  const updateRun = (changes) => setRun((previousRun) => ({ ...previousRun, ...changes }));
+
+  async function undo(themes) {
+    updateRun({ status: 'undoing' });
+    try {
+      await undoImport(app, themes, addedPlaceIdsRef.current);
+      updateRun({ status: 'undone' });
+    } catch (error) {
+      updateRun({ status: 'undoFailed', error });
+    }
+  }
+
+  function recordProgress(placeIds, progress) {
+    addedPlaceIdsRef.current.push(...placeIds);
+    updateRun({ addedCount: addedPlaceIdsRef.current.length, progress });
+  }
+
+  async function start(themes) {
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    updateRun({ status: 'storing', themes, progress: 0 });
+    try {
+      await storeImport(app, themes, { signal, onProgress: recordProgress });
+      updateRun({ status: 'stored' });
+      app.services.haptics.playSuccess();
+    } catch (error) {
+      if (signal.aborted) await undo(themes);
+      else updateRun({ status: 'storeFailed', error });
+    } finally {
+      controllerRef.current = null;
+    }
+  }
+
+  return {
+    run,
+    start,
+    cancel: () => controllerRef.current?.abort(),
+    undo: () => undo(run.themes),
+  };
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { hasLocation } from '../../domain/geo';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useApp, useCollection } from '../../store/AppContext';
+import { savePlace } from '../../store/placeActions';
+import { selectListedThemes, selectThemePlaces } from '../../store/selectors';
+
+function compareNewestFirst(first, second) {
+  if (first.createdAt !== second.createdAt) return first.createdAt > second.createdAt ? -1 : 1;
+  return first.name < second.name ? -1 : 1;
+}
+
+/** Theme by theme and newest first, since consecutive places are then often near each other. */
+function listUnlocatedPlaceIds(collection, themeId) {
+  const themeIds = themeId ? [themeId] : selectListedThemes(collection).map(({ id }) => id);
+  return themeIds.flatMap((id) =>
+    selectThemePlaces(collection, id)
+      .filter((place) => !hasLocation(place))
+      .sort(compareNewestFirst)
+      .map((place) => place.id),
+  );
+}
+
+/**
+ * Steps through the places that had no location when the screen opened. A place that gets one
+ * elsewhere, or is deleted, drops out by itself.
+ */
+export function useLocationQueue(themeId) {
+  const app = useApp();
+  const { runTask } = useExclusiveTask();
+  const placeById = useCollection((collection) => collection.placeById);
+  const [placeIds] = useState(() => listUnlocatedPlaceIds(app.collectionStore.getState(), themeId));
+  const [skippedIds, setSkippedIds] = useState(new Set());
+  const [lastPin, setLastPin] = useState(null);
+
+  const places = placeIds.map((id) => placeById.get(id)).filter(Boolean);
+  const unlocatedPlaces = places.filter((place) => !hasLocation(place));
+  const pendingPlaces = unlocatedPlaces.filter(({ id }) => !skippedIds.has(id));
+  const [place] = pendingPlaces;
+
+  function acceptLocation({ latitude, longitude, address }) {
+    const changes = { latitude, longitude, address: place.address ?? (address || null) };
+    runTask('accept', async () => {
+      await savePlace(app, { id: place.id, changes });
+      setLastPin({ placeBefore: place, position: { latitude, longitude } });
+      app.services.haptics.playImpact();
+    });
+  }
+
+  function undoLastPin() {
+    const { id, address } = lastPin.placeBefore;
+    runTask('undo', async () => {
+      await savePlace(app, { id, changes: { latitude: null, longitude: null, address } });
+      setLastPin(null);
+    });
+  }
+
+  return {
+    place,
+    totalCount: places.length,
+    pendingCount: pendingPlaces.length,
+    locatedCount: places.length - unlocatedPlaces.length,
+    // Undoing the pin of a place that has been deleted since would bring the place back.
+    lastPin: placeById.has(lastPin?.placeBefore.id) ? lastPin : null,
+    acceptLocation,
+    undoLastPin,
+    skipPlace: () => setSkippedIds(new Set(skippedIds).add(place.id)),
+    reviewSkipped: () => setSkippedIds(new Set()),
+  };
+}

@@ -1,0 +1,101 @@
+import { AppError } from '../domain/AppError';
+import { findStoredValue } from '../domain/fieldValues';
+import { IMPORT_LIMITS } from '../domain/importRules';
+import { createTaskScheduler } from '../domain/taskScheduler';
+import { isLive } from '../domain/versions';
+import { chunkByShard } from '../storage/shards';
+import { writeImportedPlace, writeImportedThemes } from './importRecords';
+import { assertPlaceCapacity, deletePlaces } from './placeActions';
+import { selectThemePlaces } from './selectors';
+import { assertThemeCapacity } from './themeActions';
+
+// Small enough that building and serializing one chunk stays within a few frames.
+const PLACES_PER_CHUNK = 150;
+
+async function readBoundedBytes(files, uri) {
+  const size = await files.getSize(uri);
+  if (size > IMPORT_LIMITS.fileBytes) {
+    throw new AppError('import/file-too-large', `size ${size} exceeds ${IMPORT_LIMITS.fileBytes}`);
+  }
+  return files.readBytes(uri);
+}
+
+export function countPlannedPlaces(plannedThemes) {
+  return plannedThemes.reduce((sum, { places }) => sum + places.length, 0);
+}
+
+function assertCapacity(app, plannedThemes) {
+  assertPlaceCapacity(app, countPlannedPlaces(plannedThemes));
+  assertThemeCapacity(app, plannedThemes.filter(({ isNew }) => isNew).length);
+}
+
+/** Reads `files`, each `{uri, name}`, and resolves with the ImportPlan. Nothing is stored. */
+export async function planImport(app, files, { signal } = {}) {
+  const { readImportFiles } = await import('../formats/import/readImportFiles');
+  const { createImportPlan } = await import('../formats/import/plan/createImportPlan');
+  const scheduler = createTaskScheduler(app.services.clock, signal);
+  const sources = files.map(({ uri, name }) => ({
+    name,
+    readBytes: () => readBoundedBytes(app.services.files, uri),
+  }));
+
+  const fileContent = await readImportFiles(sources, scheduler);
+  const plan = await createImportPlan(fileContent, app.database.getSnapshot(), scheduler);
+  assertCapacity(app, plan.themes);
+  return plan;
+}
+
+/**
+ * Stores `plannedThemes`, a selection of a plan's `themes`. Repeating it after a failure stores
+ * the rest. `onProgress(addedPlaceIds, storedFraction)` follows each stored chunk, so the caller
+ * knows what to undo even if this rejects, which it does with 'task/cancelled' for `signal`.
+ */
+export async function storeImport(app, plannedThemes, { signal, onProgress } = {}) {
+  const { database, services } = app;
+  const scheduler = createTaskScheduler(services.clock, signal);
+  await database.transact((transaction) => writeImportedThemes(transaction, plannedThemes));
+
+  const places = plannedThemes.flatMap((theme) => theme.places);
+  const chunks = chunkByShard(places, ({ id }) => id, PLACES_PER_CHUNK);
+  for (const [index, chunk] of chunks.entries()) {
+    await scheduler.yieldIfDue();
+    const addedPlaces = await database.transact((transaction) => {
+      const written = chunk.filter((place) => writeImportedPlace(transaction, place));
+      assertPlaceCapacity(app, written.length);
+      return written;
+    });
+    onProgress?.(
+      addedPlaces.map(({ id }) => id),
+      (index + 1) / chunks.length,
+    );
+  }
+}
+
+/** Deletes the planned themes and fields, except those that other places have come to use. */
+function deleteUnusedThemesAndFields(transaction, collection, plannedThemes) {
+  for (const { id: themeId, isNew, newFields } of plannedThemes) {
+    const places = selectThemePlaces(collection, themeId);
+    if (isNew && places.length === 0 && isLive(transaction.getRecord('theme', { id: themeId }))) {
+      transaction.editRecord('theme', { id: themeId, deleted: true });
+      continue;
+    }
+    for (const { id } of newFields) {
+      const isUsed = places.some(({ fieldValues }) => findStoredValue(fieldValues, id) !== null);
+      if (!isUsed && isLive(transaction.getRecord('fieldDef', { id, themeId }))) {
+        transaction.editRecord('fieldDef', { id, themeId, deleted: true });
+      }
+    }
+  }
+}
+
+/** Removes what `storeImport` added. The same files can then be imported again. */
+export async function undoImport(app, plannedThemes, addedPlaceIds) {
+  const scheduler = createTaskScheduler(app.services.clock);
+  for (const placeIds of chunkByShard(addedPlaceIds, (id) => id, PLACES_PER_CHUNK)) {
+    await scheduler.yieldIfDue();
+    await deletePlaces(app, placeIds, 'importUndo');
+  }
+  await app.database.transact((transaction) =>
+    deleteUnusedThemesAndFields(transaction, app.collectionStore.getState(), plannedThemes),
+  );
+}
