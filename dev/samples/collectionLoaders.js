@@ -1,23 +1,38 @@
 import { Asset } from 'expo-asset';
 
-import { addPhoto } from '../../src/store/photoActions';
+import { getPhotoPaths } from '../../src/domain/photos';
 import { generateCollection } from './generateCollection';
 import { HARD_COLLECTION } from './hardCollection';
+import { HEIGHT, WIDTH } from './illustrations/shapes.mjs';
 import samplePlaces from './samplePlaces.json';
 import sampleThemes from './sampleThemes.json';
 import { writeCollection } from './writeCollection';
 
 const requirePhoto = require.context('./photos', false, /\.jpg$/);
 
-async function attachPhoto(app, { photo: photoName, ...place }) {
-  const id = app.services.crypto.createUuid();
-  const asset = await Asset.fromModule(requirePhoto(`./${photoName}.jpg`)).downloadAsync();
-  const photo = await addPhoto(app, id, asset.localUri);
-  return { ...place, id, photoId: photo.id };
+async function copyPhotoFile(files, fileName, relativePath) {
+  const { localUri } = await Asset.fromModule(requirePhoto(`./${fileName}`)).downloadAsync();
+  await files.writeBytes(files.getDocumentUri(relativePath), await files.readBytes(localUri));
+}
+
+/** The files are already sized. Copying them is several times faster than `addPhoto`. */
+async function copyPhoto({ crypto, files }, photoName) {
+  const id = crypto.createUuid();
+  const paths = getPhotoPaths(id);
+  await Promise.all([
+    copyPhotoFile(files, `${photoName}.jpg`, paths.localUri),
+    copyPhotoFile(files, `${photoName}.thumbnail.jpg`, paths.thumbnailUri),
+  ]);
+  return { id, width: WIDTH, height: HEIGHT, ...paths };
 }
 
 async function loadSampleCollection(app) {
-  const places = await Promise.all(samplePlaces.map((place) => attachPhoto(app, place)));
+  const places = await Promise.all(
+    samplePlaces.map(async ({ photo, ...place }) => ({
+      ...place,
+      photoRecord: await copyPhoto(app.services, photo),
+    })),
+  );
   await writeCollection(app, { themes: sampleThemes, places });
 }
 

@@ -2,10 +2,25 @@ import { assertPlaceCapacity, writePlace } from '../../src/store/placeActions';
 import { assertThemeCapacity, writeTheme } from '../../src/store/themeActions';
 
 const CREATION_PERIOD_MS = 180 * 24 * 60 * 60 * 1000;
+const NEW_PHOTO_STATE = { remoteAssetRef: null, uploadState: 'pending', unreferencedSince: null };
+
+function writeThemePlace(transaction, theme, { id, values = {}, photoRecord, ...changes }) {
+  const filledFields = theme.fields.filter(({ label }) => label in values);
+  writePlace(transaction, {
+    id,
+    changes: { ...changes, themeId: theme.id, photoId: photoRecord?.id ?? null },
+    valueByFieldId: Object.fromEntries(
+      filledFields.map((field) => [field.id, values[field.label]]),
+    ),
+  });
+  if (photoRecord)
+    transaction.editRecord('photo', { ...NEW_PHOTO_STATE, ...photoRecord, placeId: id });
+}
 
 /**
  * Adds a collection in one transaction. `themes` are `{name, icon, color, fields: [{label, type}]}`.
- * `places`, newest first, have a place's fields, `theme` (a name) and `values` (by label).
+ * `places`, newest first, have a place's fields, `theme` (a name), `values` (by label) and
+ * optionally `photoRecord` (the id, size and paths of files that already exist).
  */
 export function writeCollection(app, { themes, places }) {
   const { clock, crypto } = app.services;
@@ -19,17 +34,10 @@ export function writeCollection(app, { themes, places }) {
     assertPlaceCapacity(app, places.length);
     themeByName.forEach((theme) => writeTheme(transaction, theme));
 
-    places.map(addId).forEach(({ id, theme: themeName, values = {}, ...changes }, index) => {
-      const theme = themeByName.get(themeName);
-      const createdAt = new Date(clock.now() - (CREATION_PERIOD_MS * index) / places.length);
-      const filledFields = theme.fields.filter(({ label }) => label in values);
-      writePlace(transaction, {
-        id,
-        changes: { ...changes, themeId: theme.id, createdAt: createdAt.toISOString() },
-        valueByFieldId: Object.fromEntries(
-          filledFields.map((field) => [field.id, values[field.label]]),
-        ),
-      });
+    places.forEach(({ theme: themeName, ...place }, index) => {
+      const ageMs = (CREATION_PERIOD_MS * index) / places.length;
+      const createdAt = new Date(clock.now() - ageMs).toISOString();
+      writeThemePlace(transaction, themeByName.get(themeName), addId({ ...place, createdAt }));
     });
   });
 }

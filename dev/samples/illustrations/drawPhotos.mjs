@@ -6,10 +6,16 @@ import sharp from 'sharp';
 import { SCENES } from './scenes.mjs';
 import { HEIGHT, WIDTH, createRandom } from './shapes.mjs';
 
+const THUMBNAIL_WIDTH = 300;
+
+function getPhotoPath(fileName) {
+  return fileURLToPath(new URL(`../photos/${fileName}`, import.meta.url));
+}
+
 for (const [index, [name, [drawScene, parameters]]] of Object.entries(SCENES).entries()) {
   const content = drawScene(createRandom(index), parameters);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">${content}</svg>`;
-  await sharp(Buffer.from(svg))
-    .jpeg({ quality: 78, mozjpeg: true })
-    .toFile(fileURLToPath(new URL(`../photos/${name}.jpg`, import.meta.url)));
+  const image = sharp(Buffer.from(svg)).jpeg({ quality: 78, mozjpeg: true });
+  await image.toFile(getPhotoPath(`${name}.jpg`));
+  await image.resize(THUMBNAIL_WIDTH).toFile(getPhotoPath(`${name}.thumbnail.jpg`));
 }
