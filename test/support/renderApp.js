@@ -10,6 +10,10 @@ import { createFakeServices } from './createFakeServices';
  * Resolves with the render result, the running `app` and its `services`.
  */
 export async function renderApp(serviceOverrides) {
+  // The whole app runs on real timers and I/O, so it also updates between the steps of a test.
+  // Testing Library still switches act() on for its own calls.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
   const services = createFakeServices(serviceOverrides);
   const onApp = jest.fn();
 

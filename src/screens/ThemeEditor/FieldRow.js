@@ -26,7 +26,7 @@ export function FieldRow({ field, onPress, onRemove, onMoveUp, onMoveDown }) {
   return (
     <View style={styles.row}>
       <Sortable.Handle>
-        <View testID="field-drag-handle" style={styles.handle}>
+        <View style={styles.handle}>
           <Icon name="reorder-two-outline" color="textMuted" />
         </View>
       </Sortable.Handle>
