@@ -1,0 +1,48 @@
+import { ZipPassThrough, inflateSync } from 'fflate';
+import { CHUNK_BYTES } from './createZipWriter';
+import { readDataOffset, readRange, readZipDirectory } from './zipDirectory';
+
+const DEFLATE_METHOD = 8;
+// Several times the largest photo and the largest list entry.
+const MAX_ENTRY_BYTES = 16 * 1024 * 1024;
+
+// fflate offers its CRC-32 only as the `crc` of an entry.
+async function computeChecksum(bytes, scheduler) {
+  const entry = new ZipPassThrough('');
+  entry.ondata = () => {};
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    entry.push(bytes.subarray(offset, offset + CHUNK_BYTES));
+    await scheduler.yieldIfDue();
+  }
+  entry.push(new Uint8Array(0), true);
+  return entry.crc >>> 0;
+}
+
+/**
+ * Reads a zip archive one entry at a time, through its central directory. fflate's streaming
+ * `Unzip` won't do: it ends an entry at the first bytes that look like a zip signature, which a
+ * JPEG can contain, and it verifies no checksum.
+ */
+export async function openZipReader(fileReader, scheduler) {
+  const entryByName = await readZipDirectory(fileReader, scheduler);
+
+  async function readEntry(name) {
+    const entry = entryByName.get(name);
+    if (!entry) throw new Error(`There is no entry named ${name}`);
+    const { method, size, storedSize, checksum } = entry;
+    if (Math.max(size, storedSize) > MAX_ENTRY_BYTES) {
+      throw new RangeError(`${name} exceeds ${MAX_ENTRY_BYTES} bytes`);
+    }
+
+    const dataOffset = await readDataOffset(fileReader, entry);
+    let bytes = await readRange(fileReader, dataOffset, storedSize);
+    // An archive that went through a zip tool can be deflated. `out` bounds the result.
+    if (method === DEFLATE_METHOD) bytes = inflateSync(bytes, { out: new Uint8Array(size) });
+    if ((await computeChecksum(bytes, scheduler)) !== checksum) {
+      throw new Error(`The checksum of ${name} does not match`);
+    }
+    return bytes;
+  }
+
+  return { readEntry };
+}
