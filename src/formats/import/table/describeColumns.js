@@ -3,6 +3,8 @@ import { detectDateOrder } from '../dates';
 import { assignRoles, getLabelKey, isPositionLabel } from './columns';
 import { hasLargerScale } from './ratings';
 
+const COORDINATE_ROLES = ['latitude', 'longitude'];
+
 function listTexts(rows, columnIndex) {
   return rows.map(({ cells }) => readText(cells[columnIndex])).filter(Boolean);
 }
@@ -25,11 +27,11 @@ function findFallbackNameIndex({ labels, rows }, freeIndexes, canUseAnyColumn) {
  */
 export function describeColumns(table, context, { ignoredRoles = [], canNameByAnyColumn }) {
   const { labels, rows } = table;
-  const indexByRole = assignRoles(
-    labels,
-    (index, role) =>
-      !ignoredRoles.includes(role) && rows.some(({ cells }) => readText(cells[index])),
-  );
+  // An empty longitude column still pairs with the latitudes, which are then reported as unusable.
+  const isColumnUsable = (index, role) =>
+    !ignoredRoles.includes(role) &&
+    (COORDINATE_ROLES.includes(role) || rows.some(({ cells }) => readText(cells[index])));
+  const indexByRole = assignRoles(labels, isColumnUsable);
   const isOwnExport = indexByRole.exportedId !== undefined;
 
   const { rating: ratingIndex, savedAt: savedAtIndex } = indexByRole;

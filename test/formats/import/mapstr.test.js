@@ -1,0 +1,50 @@
+import { createZip } from '../../support/createZip';
+import { getCollection } from '../../support/factories';
+import { createGeoJson, importFiles, joinLines } from '../../support/importing';
+
+const TAGS = [
+  { name: 'Bar / pub', color: '#30dbad' },
+  { name: 'To try', color: '#ff0000' },
+];
+const GEOJSON = createGeoJson([
+  [2.5, 48.5],
+  { name: 'Anchor', address: '1 Quay', icon: 'bar', tags: TAGS },
+]);
+const CSV = joinLines(
+  '\uFEFFdate,name,address,icon,userComment,rating,tags,photos',
+  '6/7/23 18:36,Anchor,1 Quay,bar,,4,Bar / pub#To try,https://example.com/a.jpg',
+);
+
+describe('Mapstr', () => {
+  it('has its first tag as the theme, and the others in the notes', async () => {
+    const { place } = await importFiles({ 'mapstr.geojson': GEOJSON });
+
+    expect(place).toMatchObject({ themeName: 'Bar / pub', notesMarkdown: 'Tags: To try' });
+  });
+
+  it("gives the theme its tag's colour", async () => {
+    const { app } = await importFiles({ 'mapstr.geojson': GEOJSON });
+
+    expect(getCollection(app).themes[0].color).toBe('#30dbad');
+  });
+
+  it("has its GeoJSON's positions joined to its CSV's details", async () => {
+    const bytes = await createZip({ 'mapstr/mapstr.geojson': GEOJSON, 'mapstr/mapstr.csv': CSV });
+    const { places } = await importFiles({ 'mapstr.zip': bytes });
+
+    expect(places).toMatchObject([
+      {
+        latitude: 48.5,
+        rating: 4,
+        createdAt: new Date(2023, 5, 7, 18, 36).toISOString(),
+        notesMarkdown: 'Tags: To try\nPhotos: [Photo 1](https://example.com/a.jpg)',
+      },
+    ]);
+  });
+
+  it('has its CSV alone reported as lacking locations', async () => {
+    const { noticeCodes } = await importFiles({ 'mapstr.csv': CSV });
+
+    expect(noticeCodes).toEqual(['import/mapstr-csv-only']);
+  });
+});
