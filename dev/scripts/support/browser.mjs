@@ -5,17 +5,6 @@ import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-// This list replaces Playwright's own, so it repeats the features that would contact Google. The
-// omnibox popups cost a second of CPU time for each profile.
-const DISABLED_FEATURES = [
-  'AutofillServerCommunication',
-  'MediaRouter',
-  'OptimizationHints',
-  'Translate',
-  'WebUIOmniboxAimPopup',
-  'WebUIOmniboxPopup',
-];
-
 function findChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
     EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
@@ -29,7 +18,7 @@ function findChromium() {
 export function launchBrowser() {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+    args: ['--disable-gpu', '--disable-quic'],
   });
 }
 
