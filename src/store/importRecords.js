@@ -21,7 +21,7 @@ function insertRecord(transaction, entity, content) {
     deleted: false,
   });
   transaction.putRecord(entity, record);
-  transaction.updateSyncRecord(entity, record, { dirty: true });
+  transaction.markDirty(entity, record);
 }
 
 export function writeImportedThemes(transaction, plannedThemes) {

@@ -50,7 +50,7 @@ describe('the import preview', () => {
   });
 
   it.each([
-    ['skipped rows', /needs a name, an address or coordinates/, 'Row 6'],
+    ['skipped rows', /needs a name, an address or coordinates/, 'Row 6 of places.csv'],
     ['duplicates', /Listed more than once/, 'Aroma'],
     ['values that go to the notes', /out of range go to the notes/, 'Bean'],
   ])('explains and names %s', async (description, reason, itemName) => {
@@ -64,7 +64,7 @@ describe('the import preview', () => {
     await openImport(joinLines('name,notes', 'A,', ...Array(5).fill(',No name')));
     await press('Show 2 more');
 
-    expect(screen.getByText('Row 7')).toBeOnTheScreen();
+    expect(screen.getByText('Row 7 of places.csv')).toBeOnTheScreen();
   });
 
   it('stores nothing when it is closed', async () => {

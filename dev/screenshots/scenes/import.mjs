@@ -1,3 +1,5 @@
+import { clickButton } from '../../scripts/support/clickButton.mjs';
+
 const createLink = (name, cid) =>
   `https://www.google.com/maps/place/${encodeURIComponent(name)}/data=!4m2!3m1!1s0x1:0x${cid}`;
 
@@ -6,7 +8,7 @@ const TAKEOUT_LIST = {
   content: [
     'Title,Note,URL',
     `Porto,Take the early train,${createLink('Porto', 'a1')}`,
-    `Santiago,,${createLink('Santiago', 'a2')}`,
+    `Sintra,,${createLink('Sintra', 'a2')}`,
     'Ten custard tarts ranked,,https://example.com/tarts',
   ].join('\n'),
 };
@@ -30,8 +32,6 @@ const LARGE_SPREADSHEET = {
     '\n',
   ),
 };
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 
 async function openImport({ page, pickFiles }, ...files) {
   await pickFiles(page.getByRole('button', { name: 'Import from another app' }), ...files);
@@ -66,22 +66,22 @@ export const scenes = [
       await capture('preview-report');
 
       await setConditions({ failStorageWrites: true });
-      await press(page, 'Import 6 places');
+      await clickButton(page, 'Import 6 places');
       await capture('stopped');
       await setConditions({ failStorageWrites: false });
-      await press(page, 'Try again');
+      await clickButton(page, 'Try again');
       await capture('result');
-      await press(page, 'Undo import');
+      await clickButton(page, 'Undo import');
       await capture('undo');
-      await press(page, 'Keep them');
-      await press(page, 'Done');
+      await clickButton(page, 'Keep them');
+      await clickButton(page, 'Done');
 
       await receiveFile(SPREADSHEET);
       await capture('nothing-new');
-      await press(page, 'Done');
+      await clickButton(page, 'Done');
       await receiveFile({ name: 'Cafés.csv', content: Buffer.from('Name\nCafé', 'latin1') });
       await capture('refused');
-      await press(page, 'Close import');
+      await clickButton(page, 'Close import');
     },
   },
   {
@@ -94,10 +94,10 @@ export const scenes = [
       await openImport(device, LARGE_SPREADSHEET);
       await capture('reading');
       await delayService(page, 'keyValueStore', 'multiSet', 100);
-      await press(page, 'Import 20,000 places');
+      await clickButton(page, 'Import 20,000 places');
       await page.getByText(/^[4-9],\d{3} of 20,000/).waitFor();
       await capture('progress');
-      await press(page, 'Cancel');
+      await clickButton(page, 'Cancel');
       await capture('undoing');
       await page
         .getByText(/^Import undone/)
@@ -113,8 +113,8 @@ export const scenes = [
       const { page, capture, setConditions } = device;
       const pickSuggestion = (name) => page.getByRole('button', { name }).first().click();
       await openImport(device, SPREADSHEET, TAKEOUT_LIST);
-      await press(page, 'Import 6 places');
-      await press(page, 'Add locations');
+      await clickButton(page, 'Import 6 places');
+      await clickButton(page, 'Add locations');
       await page.getByText('© OpenStreetMap contributors').waitFor();
       await capture('address');
       await pickSuggestion(/^Setúbal, /);
@@ -130,10 +130,10 @@ export const scenes = [
       await page.getByRole('searchbox', { name: 'Search for this place' }).fill('Zzyzzx');
       await page.getByText('No matches').first().waitFor();
       await capture('no-matches');
-      await press(page, 'Skip');
-      await pickSuggestion(/^Santiago, /);
+      await clickButton(page, 'Skip');
+      await pickSuggestion(/^Sintra, /);
       await capture('skipped');
-      await press(page, 'Go through them again');
+      await clickButton(page, 'Go through them again');
       await pickSuggestion(/^Porto, /);
     },
   },
@@ -142,8 +142,8 @@ export const scenes = [
     conditions: { signedOut: true },
     async run({ page }) {
       await page.getByRole('button', { name: /^Cafés, / }).click();
-      await press(page, 'More actions');
-      await press(page, 'Export theme');
+      await clickButton(page, 'More actions');
+      await clickButton(page, 'Export theme');
     },
   },
 ];

@@ -1,25 +1,25 @@
 import { AppError } from '../../domain/AppError';
+import { MANIFEST_ENTRY_NAME } from '../backup/backupFormat';
+import { JSON_ENTRY_NAME } from '../spot/spotSchema';
 
 // Icons, photos and the index page that accompany the data in a KMZ or a Takeout archive.
 const ASSET_PATH = /\.(?:png|jpe?g|gif|webp|svg|heic|mp4|mov|html?|css|js|xsl|dae|ini|db)$/i;
 
 /** Zip files that are no archive of lists, each recognized by one of its entries. */
-const FOREIGN_ARCHIVES = [
-  { entryPath: /^place\.json$/, errorCode: 'import/place-file' },
-  { entryPath: /^pinfolio-backup\.json$/, errorCode: 'import/backup-file' },
-  {
-    entryPath: /^(?:xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/,
-    errorCode: 'import/spreadsheet',
-  },
-  { entryPath: /^\[Content_Types\]\.xml$/, errorCode: 'import/unknown-format' },
-];
+const ERROR_CODE_BY_ENTRY_PATH = {
+  [JSON_ENTRY_NAME]: 'import/place-file',
+  [MANIFEST_ENTRY_NAME]: 'import/backup-file',
+  // Excel, OpenDocument and Numbers, then any other Office document.
+  'xl/workbook.xml': 'import/spreadsheet',
+  'content.xml': 'import/spreadsheet',
+  'Index/Document.iwa': 'import/spreadsheet',
+  '[Content_Types].xml': 'import/unknown-format',
+};
 
 /** Returns the entries that can hold places. Throws for a zip file of another kind. */
 export function listDataPaths(paths) {
-  for (const { entryPath, errorCode } of FOREIGN_ARCHIVES) {
-    if (paths.some((path) => entryPath.test(path))) {
-      throw new AppError(errorCode, `The archive has an entry that matches ${entryPath}`);
-    }
+  for (const [path, errorCode] of Object.entries(ERROR_CODE_BY_ENTRY_PATH)) {
+    if (paths.includes(path)) throw new AppError(errorCode, `The archive has the entry ${path}`);
   }
   return paths.filter((path) => !ASSET_PATH.test(path));
 }

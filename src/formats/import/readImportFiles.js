@@ -42,7 +42,7 @@ function createContext(session, { path, archivePath }) {
       candidate.fallbackListName ||= fallbackListName;
       const { name, address, position, sourceLink } = candidate;
       if (name || address || position || sourceLink) session.candidates.push(candidate);
-      else skipItem('import/no-name', itemName);
+      else skipItem('import/no-name', `${itemName} of ${getBaseName(path)}`);
     },
   };
 }

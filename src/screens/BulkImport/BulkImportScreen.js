@@ -6,7 +6,7 @@ import { useToast } from '../../components/feedback/ToastContext';
 import { NavigationBar } from '../../components/navigation/NavigationBar';
 import { Screen } from '../../components/primitives/Screen';
 import { formatCount } from '../../domain/counts';
-import { BusyState } from './BusyState';
+import { BusyState } from '../../components/feedback/BusyState';
 import { PlanPreview } from './PlanPreview';
 import { RunState } from './RunState';
 import { useImportPlan } from './useImportPlan';

@@ -2,7 +2,7 @@ import { ErrorState } from '../../components/feedback/ErrorState';
 import { formatCount } from '../../domain/counts';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { countPlannedPlaces } from '../../store/importActions';
-import { BusyState } from './BusyState';
+import { BusyState } from '../../components/feedback/BusyState';
 import { ImportResult } from './ImportResult';
 
 /** Shows an import that has been started. `run` is from `useImportRun`. */

@@ -68,7 +68,7 @@ describe('a spreadsheet', () => {
   it('skips a row that identifies no place', async () => {
     const { plan } = await importCsv('name,notes', 'Diner,', ',Remember the tickets');
 
-    expect(plan.skipped).toEqual([{ code: 'import/no-name', itemName: 'Row 3' }]);
+    expect(plan.skipped).toEqual([{ code: 'import/no-name', itemName: 'Row 3 of Places.csv' }]);
   });
 
   it('skips a row whose unquoted decimal commas shift its cells', async () => {

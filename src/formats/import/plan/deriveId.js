@@ -5,7 +5,7 @@ import { md5 } from 'js-md5';
  * the fastest 128-bit hash without a JIT. Changing it, or any key, makes earlier imports repeat.
  */
 export function deriveId(key) {
-  const hex = md5(key);
+  const hex = md5.hex(key);
   const middle = `${hex.slice(8, 12)}-3${hex.slice(13, 16)}-8${hex.slice(17, 20)}`;
   return `${hex.slice(0, 8)}-${middle}-${hex.slice(20)}`;
 }

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { ProgressBar } from '../../components/feedback/ProgressBar';
-import { Button } from '../../components/primitives/Button';
-import { Spinner } from '../../components/primitives/Spinner';
+import { EmptyState } from './EmptyState';
+import { ProgressBar } from './ProgressBar';
+import { Button } from '../primitives/Button';
+import { Spinner } from '../primitives/Spinner';
 import { SPACING } from '../../design/spacing';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
