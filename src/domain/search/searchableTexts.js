@@ -7,7 +7,7 @@ import { stripMarkdown } from './stripMarkdown';
  */
 export function listSearchableTexts(place, fields) {
   const texts = [];
-  if (place.address) texts.push({ label: null, text: place.address });
+  if (place.address) texts.push({ label: 'Address', text: place.address });
   for (const field of fields) {
     if (field.type !== 'text') continue;
     const text = findStoredValue(place.fieldValues, field.id);

@@ -2,15 +2,15 @@ import { memo } from 'react';
 
 import { PlaceRow } from '../../components/places/PlaceRow';
 import { ContentColumn } from '../../components/primitives/ContentColumn';
-import { createExcerpt } from '../../domain/search/createExcerpt';
+import { describeMatch } from '../../domain/search/describeMatch';
 
 function ResultRowView({ place, fields, query, ...rowProps }) {
   return (
     <ContentColumn>
-      <PlaceRow place={place} excerpt={createExcerpt(place, fields, query)} {...rowProps} />
+      <PlaceRow place={place} {...describeMatch(place, fields, query)} {...rowProps} />
     </ContentColumn>
   );
 }
 
-/** Creates its excerpt itself, so that only the mounted rows pay for one. */
+/** Describes its own match, so that only the mounted rows pay for an excerpt. */
 export const ResultRow = memo(ResultRowView);

@@ -25,23 +25,27 @@ function toSourceRange(text, [start, end]) {
   return [sourceStart, sourceEnd];
 }
 
-/** Returns sorted, disjoint ranges that cover the first occurrence of each of `words` in `text`. */
+/** Returns the range of the first occurrence of each of `words` in `text`, from left to right. */
 function findMatchRanges(text, words) {
   const foldedText = foldText(text);
-  const wordRanges = words
-    .map((word) => [foldedText.indexOf(word), word.length])
-    .filter(([start]) => start >= 0)
-    .map(([start, length]) => toSourceRange(text, [start, start + length]))
-    .sort(([firstStart], [secondStart]) => firstStart - secondStart);
+  return words
+    .map((word) => ({ word, start: foldedText.indexOf(word) }))
+    .filter(({ start }) => start >= 0)
+    .sort((first, second) => first.start - second.start)
+    .map(({ word, start }) => toSourceRange(text, [start, start + word.length]));
+}
 
-  const ranges = [];
-  for (const [start, end] of wordRanges) {
-    const previousRange = ranges[ranges.length - 1];
-    if (previousRange && start <= previousRange[1])
-      previousRange[1] = Math.max(previousRange[1], end);
-    else ranges.push([start, end]);
+function splitAtMatches(text, words) {
+  const segments = [];
+  let offset = 0;
+  for (const [start, end] of findMatchRanges(text, words)) {
+    if (end <= offset) continue;
+    if (start > offset) segments.push({ text: text.slice(offset, start), isMatch: false });
+    segments.push({ text: text.slice(Math.max(start, offset), end), isMatch: true });
+    offset = end;
   }
-  return ranges;
+  if (offset < text.length) segments.push({ text: text.slice(offset), isMatch: false });
+  return segments;
 }
 
 /** Cuts `text` down to a line that starts at most a word or two before `matchStart`. */
@@ -54,12 +58,7 @@ function trimToMatch(text, matchStart) {
   return `…${context.slice(context.indexOf(' ') + 1)}${line.slice(matchStart)}`;
 }
 
-/**
- * Shows why `place` matches `query`, as `{label, text, ranges}` with `[start, end)` ranges to
- * highlight. Returns null if the name holds every word, since the name is shown anyway.
- */
-export function createExcerpt(place, fields, query) {
-  const words = parseQuery(query);
+function createExcerpt(place, fields, words) {
   const foldedName = foldText(place.name);
   const wordsMissingFromName = words.filter((word) => !foldedName.includes(word));
   if (wordsMissingFromName.length === 0) return null;
@@ -67,10 +66,21 @@ export function createExcerpt(place, fields, query) {
   for (const { label, text } of listSearchableTexts(place, fields)) {
     const line = text.replace(/\s+/g, ' ').trim();
     const [firstRange] = findMatchRanges(line, wordsMissingFromName);
-    if (!firstRange) continue;
-
-    const excerptText = trimToMatch(line, firstRange[0]);
-    return { label, text: excerptText, ranges: findMatchRanges(excerptText, words) };
+    if (firstRange) {
+      return { label, segments: splitAtMatches(trimToMatch(line, firstRange[0]), words) };
+    }
   }
   return null;
+}
+
+/**
+ * Shows why `place` matches `query`, in segments `{text, isMatch}`. Returns `{nameSegments,
+ * excerpt}`, where `excerpt` is `{label, segments}`, or null if the name holds every word.
+ */
+export function describeMatch(place, fields, query) {
+  const words = parseQuery(query);
+  return {
+    nameSegments: splitAtMatches(place.name, words),
+    excerpt: createExcerpt(place, fields, words),
+  };
 }
