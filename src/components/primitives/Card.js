@@ -27,6 +27,8 @@ function createStyles(colors) {
     },
     floating: {
       borderRadius: RADII.large,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
       backgroundColor: colors.surfaceRaised,
       boxShadow: SHADOWS.floating,
     },

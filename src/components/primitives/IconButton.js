@@ -51,6 +51,8 @@ function createStyles(colors) {
     overlay: { backgroundColor: colors.imageOverlay },
     floating: {
       borderRadius: 14,
+      borderWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
       backgroundColor: colors.surfaceRaised,
       boxShadow: SHADOWS.floating,
     },
