@@ -8,6 +8,7 @@ import { Screen } from '../../components/primitives/Screen';
 import { LAYOUT, SPACING } from '../../design/spacing';
 import { clusterPlaces, getExpansionRegion } from '../../domain/clustering';
 import { hasLocation } from '../../domain/geo';
+import { createPlaceSorter } from '../../domain/placeSorting';
 import { getRegionAround, wrapPosition } from '../../domain/regions';
 import { useFocusedCollection } from '../../hooks/useFocusedCollection';
 import { useIsOnline, useLocation, useServices } from '../../store/AppContext';
@@ -25,7 +26,7 @@ const CHIP_ROW_HEIGHT = 60;
 const NO_SELECTION = [];
 
 export function MapScreen({ navigation }) {
-  const { views, haptics } = useServices();
+  const { haptics, locale, views } = useServices();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const permission = useLocation((location) => location.permission);
@@ -44,8 +45,8 @@ export function MapScreen({ navigation }) {
   const selectedPlace = selectedPlaces.length === 1 ? selectedPlaces[0] : null;
   const hasPins = places.some(hasLocation);
 
-  const { mapProps, measureViewport, region, viewport, moveTo, fitPlaces, revealPlaces } =
-    useMapCamera(collection.places);
+  const camera = useMapCamera(collection.places);
+  const { region, viewport } = camera;
   const clusters = useMemo(
     () => clusterPlaces(places, region, viewport),
     [places, region, viewport],
@@ -62,7 +63,7 @@ export function MapScreen({ navigation }) {
   function chooseTheme(nextThemeId) {
     setThemeId(nextThemeId);
     clearSelection();
-    revealPlaces(getPlaces(nextThemeId));
+    camera.revealPlaces(getPlaces(nextThemeId));
   }
 
   function handleMarkerPress(markerId) {
@@ -70,8 +71,14 @@ export function MapScreen({ navigation }) {
     if (!cluster) return;
 
     const expansionRegion = getExpansionRegion(cluster, region, viewport);
-    if (expansionRegion) moveTo(expansionRegion);
-    setSelectedPlaceIds(expansionRegion ? NO_SELECTION : cluster.places.map(({ id }) => id));
+    if (expansionRegion) {
+      clearSelection();
+      camera.moveTo(expansionRegion);
+    } else {
+      const sortByName = createPlaceSorter('name', locale);
+      setSelectedPlaceIds(sortByName(cluster.places).map(({ id }) => id));
+      camera.panAboveCard(cluster);
+    }
   }
 
   function addPlaceAt(position) {
@@ -104,9 +111,9 @@ export function MapScreen({ navigation }) {
   if (!views.hasMapTiles) return <MapUnavailable />;
 
   return (
-    <Screen isFullBleed onLayout={measureViewport}>
+    <Screen isFullBleed onLayout={camera.measureViewport}>
       <views.MapView
-        {...mapProps}
+        {...camera.mapProps}
         accessibilityLabel="Map of your places"
         markers={markers}
         padding={{ top: insets.top + CHIP_ROW_HEIGHT, right: 0, bottom: 0, left: 0 }}
@@ -131,8 +138,8 @@ export function MapScreen({ navigation }) {
           </View>
           <MapButtons
             hasPins={hasPins}
-            onLocate={(position) => moveTo(getRegionAround(position))}
-            onFit={() => fitPlaces(places)}
+            onLocate={(position) => camera.moveTo(getRegionAround(position))}
+            onFit={() => camera.fitPlaces(places)}
           />
         </View>
         <View style={styles.cardArea}>{renderCard()}</View>

@@ -37,7 +37,11 @@ export function PlaceCallout({ place, onPress }) {
               {theme.name}
             </Text>
             {distanceText ? (
-              <Text variant="userLabel" color="textMuted">{`· ${distanceText}`}</Text>
+              <Text
+                variant="userLabel"
+                color="textMuted"
+                style={styles.distance}
+              >{`· ${distanceText}`}</Text>
             ) : null}
           </View>
         </View>
@@ -52,4 +56,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   metadata: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   themeName: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
 });

@@ -19,17 +19,27 @@ function createPlaceMarker(collection, place, isSelected) {
   };
 }
 
+/** Sorted, so that the ring of a cluster does not depend on the order of its places. */
+function countByColor(collection, places) {
+  const countByThemeColor = new Map();
+  for (const place of places) {
+    const { color } = selectPlaceTheme(collection, place);
+    countByThemeColor.set(color, (countByThemeColor.get(color) ?? 0) + 1);
+  }
+  return [...countByThemeColor.keys()]
+    .sort()
+    .map((color) => ({ color, count: countByThemeColor.get(color) }));
+}
+
 function createClusterMarker(collection, { id, latitude, longitude, places }) {
-  const [firstPlace] = places;
-  const hasOneTheme = places.every(({ themeId }) => themeId === firstPlace.themeId);
-  const color = hasOneTheme ? selectPlaceTheme(collection, firstPlace).color : undefined;
+  const segments = countByColor(collection, places);
   return {
     id,
     latitude,
     longitude,
-    element: <ClusterMarker count={places.length} color={color} />,
+    element: <ClusterMarker segments={segments} />,
     anchor: CLUSTER_MARKER_ANCHOR,
-    appearanceKey: `${places.length}:${color}`,
+    appearanceKey: segments.map(({ color, count }) => `${color}:${count}`).join(),
     zIndex: Z_INDEXES.cluster,
     accessibilityLabel: `Group of ${formatCount(places.length, 'place')}`,
   };

@@ -2,8 +2,16 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { hasLocation } from '../../domain/geo';
-import { WORLD_REGION, containsPosition, fitRegion, getRegionAround } from '../../domain/regions';
+import {
+  WORLD_REGION,
+  clampLatitude,
+  containsPosition,
+  fitRegion,
+  getRegionAround,
+} from '../../domain/regions';
 import { useLocation } from '../../store/AppContext';
+
+const UNCOVERED_FRACTION_BELOW_CENTER = 0.25;
 
 /** Follows and moves the visible region. Spread `mapProps` on the MapView. */
 export function useMapCamera(allPlaces) {
@@ -38,6 +46,17 @@ export function useMapCamera(allPlaces) {
     if (visibleCount === 0 || visibleCount === pinnedPlaces.length) fitPlaces(pinnedPlaces);
   }
 
+  /** Pans `latitude` to the middle of the map if a card would cover it. The zoom stays. */
+  function panAboveCard({ latitude }) {
+    if (latitude > region.latitude - region.latitudeDelta * UNCOVERED_FRACTION_BELOW_CENTER) return;
+    // With a small latitude span, the longitude span alone decides the zoom.
+    moveTo({
+      ...region,
+      latitude: clampLatitude(latitude),
+      latitudeDelta: region.latitudeDelta / 20,
+    });
+  }
+
   // An import or a first sync can bring the first pins after the map has opened.
   const hasPins = allPlaces.some(hasLocation);
   const showFirstPins = useEffectEvent(() => {
@@ -57,5 +76,6 @@ export function useMapCamera(allPlaces) {
     moveTo,
     fitPlaces,
     revealPlaces,
+    panAboveCard,
   };
 }
