@@ -28,7 +28,7 @@ function getInitialRegion({ collectionStore, locationStore }, location) {
 }
 
 export function LocationPickerScreen({ navigation, route }) {
-  const { location = null, query = '' } = route.params ?? {};
+  const { location, query } = route.params;
   const app = useApp();
   const { MapView } = app.services.views;
   const colors = useColors();
@@ -116,7 +116,7 @@ export function LocationPickerScreen({ navigation, route }) {
         </View>
       </MapOverlay>
       <AddressSearchBar
-        initialText={query}
+        initialText={query ?? ''}
         isSearching={isSearching}
         getNearPosition={getNearPosition}
         onSearchStart={() => setIsSearching(true)}

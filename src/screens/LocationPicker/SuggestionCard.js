@@ -41,7 +41,7 @@ function getNotice({ status, results, error }) {
 }
 
 /** `suggestions` is from `useSuggestions`. `onSearch` replaces the text of the search field. */
-export function SuggestionCard({ suggestions, onChoose, onSearch }) {
+export function SuggestionCard({ suggestions, isFloating = true, onChoose, onSearch }) {
   const { status, error, linkName, needsAttribution, retry } = suggestions;
   const isOnline = useIsOnline();
   const results = suggestions.results.slice(0, MAX_SUGGESTION_COUNT);
@@ -50,7 +50,7 @@ export function SuggestionCard({ suggestions, onChoose, onSearch }) {
   useAnnouncement(status !== 'loading' && summary);
 
   return (
-    <Card isFloating isPadded={false} style={styles.card}>
+    <Card isFloating={isFloating} isPadded={false} style={styles.card}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.rows}>
         {notice ? <SuggestionRow {...notice} /> : null}
         {results.map((result, index) => (

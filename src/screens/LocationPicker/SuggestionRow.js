@@ -7,21 +7,20 @@ import { Touchable } from '../../components/primitives/Touchable';
 import { SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
 
-/** A choice with one line for each text if it has `onPress`, otherwise a notice that wraps. */
+/** A choice if it has `onPress`, otherwise a notice, whose text is never cut. */
 export function SuggestionRow({ icon, title, caption, isLoading, hasDivider, onPress }) {
   const styles = useStyles(createStyles);
   const rowStyle = [styles.row, hasDivider && styles.divider];
-  const numberOfLines = onPress ? 1 : undefined;
 
   const content = (
     <>
       {isLoading ? <Spinner /> : <Icon name={icon} color={onPress ? 'accentIcon' : 'textMuted'} />}
       <View style={styles.texts}>
-        <Text variant="subheading" numberOfLines={numberOfLines}>
+        <Text variant="subheading" numberOfLines={onPress ? 1 : undefined}>
           {title}
         </Text>
         {caption ? (
-          <Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
+          <Text variant="caption" color="textMuted" numberOfLines={onPress ? 2 : undefined}>
             {caption}
           </Text>
         ) : null}
