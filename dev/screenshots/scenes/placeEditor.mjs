@@ -15,6 +15,7 @@ export const scenes = [
       await page.getByLabel('Name', { exact: true }).fill('Copenhagen Coffee Lab');
       await page.getByPlaceholder('https://', { exact: true }).fill('example');
       await clickButton(page, 'Save place');
+      await page.getByText(/^Enter a link/).scrollIntoViewIfNeeded();
       await capture('invalid-link');
       await page.getByPlaceholder('https://', { exact: true }).fill('');
       await page.waitForFunction(

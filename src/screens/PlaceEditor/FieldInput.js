@@ -45,6 +45,7 @@ export function FieldInput({ field: { id, label, type } }) {
       isUserLabel
       value={String(value ?? '')}
       limit={LIMITS.valueLength}
+      placeholder={type === 'number' ? 'Add a number' : 'Add text'}
       error={error}
       returnKeyType="done"
       onChangeText={onChange}

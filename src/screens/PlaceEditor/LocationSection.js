@@ -11,12 +11,14 @@ import { useApp, useLocation } from '../../store/AppContext';
 import { requestCurrentPosition } from '../../store/locationStore';
 import { PinMap } from './PinMap';
 import { useFormLocation } from './useFormLocation';
+import { useFormTheme } from './useFormTheme';
 
 export function LocationSection({ initialPosition, pickedLocation }) {
   const app = useApp();
   const navigation = useNavigation();
   const isDenied = useLocation(({ permission }) => permission === 'denied');
   const { location, movePin, removeLocation } = useFormLocation(initialPosition, pickedLocation);
+  const { theme } = useFormTheme();
   const { runningTaskName, runTask } = useExclusiveTask();
   const isLocated = hasLocation(location);
 
@@ -46,7 +48,14 @@ export function LocationSection({ initialPosition, pickedLocation }) {
         ) : null
       }
     >
-      {isLocated ? <PinMap position={location} onPinMove={movePin} /> : null}
+      {isLocated ? (
+        <PinMap
+          latitude={location.latitude}
+          longitude={location.longitude}
+          theme={theme}
+          onPinMove={movePin}
+        />
+      ) : null}
       {isLocated || location.address ? (
         <View style={styles.texts}>
           {location.address ? <Text>{location.address}</Text> : null}

@@ -63,7 +63,7 @@ export function NotesSection() {
       )}
       <FieldError message={errorMessage} />
       <Text variant="caption" color="textMuted">
-        Markdown works: **bold**, *italic*, - lists and [links](https://…).
+        Markdown works: **bold**, *italic*, # heading, - list
       </Text>
     </Section>
   );

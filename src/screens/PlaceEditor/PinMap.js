@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MapFallback } from '../../components/maps/MapFallback';
@@ -8,14 +8,10 @@ import { Card } from '../../components/primitives/Card';
 import { SPACING } from '../../design/spacing';
 import { getRegionAround } from '../../domain/regions';
 import { useServices } from '../../store/AppContext';
-import { useFormTheme } from './useFormTheme';
 
-/** A small map whose pin can be dragged. */
-export function PinMap({ position, onPinMove }) {
+function PinMapView({ latitude, longitude, theme, onPinMove }) {
   const { views, haptics } = useServices();
-  const { theme } = useFormTheme();
   const mapRef = useRef(null);
-  const { latitude, longitude } = position;
 
   useEffect(() => {
     mapRef.current?.animateToRegion(getRegionAround({ latitude, longitude }));
@@ -42,7 +38,7 @@ export function PinMap({ position, onPinMove }) {
       <views.MapView
         ref={mapRef}
         accessibilityLabel="Map with the place’s pin"
-        initialRegion={getRegionAround(position)}
+        initialRegion={getRegionAround({ latitude, longitude })}
         markers={[marker]}
         fallback={<MapFallback>{marker.element}</MapFallback>}
         onMarkerDragEnd={(_, nextPosition) => movePin(nextPosition)}
@@ -57,6 +53,9 @@ export function PinMap({ position, onPinMove }) {
     </Card>
   );
 }
+
+/** A small map whose pin can be dragged. Typing elsewhere in the form does not re-render it. */
+export const PinMap = memo(PinMapView);
 
 const styles = StyleSheet.create({
   frame: { height: 200 },

@@ -71,6 +71,9 @@ export function usePlaceEditor(params) {
     showSavedPlace(navigation, placeId);
   });
 
+  const { errors, isSubmitted } = form.formState;
+  const hasInvalidInput = isSubmitted && Object.keys(errors).length > 0;
+
   return {
     form,
     placeId,
@@ -79,7 +82,7 @@ export function usePlaceEditor(params) {
     setIsProcessingPhoto,
     storeDraft,
     isSaving,
-    errorMessage,
+    errorMessage: hasInvalidInput ? 'Something above needs fixing first.' : errorMessage,
     submitForm: (onInvalid) => form.handleSubmit(runSave, onInvalid)(),
     discardDialogProps: dialogProps,
   };

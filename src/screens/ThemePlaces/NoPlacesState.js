@@ -10,7 +10,7 @@ export function NoPlacesState({ theme, filter, onAddPlace, onClearFilter }) {
         isInline
         icon="location-outline"
         title="No places yet"
-        message={onAddPlace ? 'Add the first one with its stars, a pin and a photo.' : null}
+        message={onAddPlace ? 'Add one you love, or one you want to try.' : null}
         action={onAddPlace ? { label: 'Add place', onPress: onAddPlace } : null}
       />
     );

@@ -43,6 +43,6 @@ export function RangeCondition({ field, condition, onChange }) {
 
 const styles = StyleSheet.create({
   bounds: { gap: SPACING.xl },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
   half: { flex: 1 },
 });

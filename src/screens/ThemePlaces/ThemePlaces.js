@@ -41,7 +41,7 @@ export function ThemePlaces({ theme, places }) {
 
   const photos = useMemo(() => listNewestPhotos(places), [places]);
   const windowHeight = useWindowDimensions().height;
-  const heroHeight = Math.min(photos.length > 0 ? 320 : 220, windowHeight * 0.38);
+  const heroHeight = Math.min(photos.length > 0 ? 320 : 260, windowHeight * 0.38);
   const { isBarSolid, barHeight, onScroll } = useHeroScroll(heroHeight);
   const isEditable = theme !== UNSORTED_THEME;
   const hasPlaces = places.length > 0;
@@ -141,7 +141,7 @@ export function ThemePlaces({ theme, places }) {
         onBack={navigation.goBack}
       />
       {isSelecting ? <SelectionBar themeId={theme.id} selection={selection} /> : null}
-      {hasPlaces && isEditable && !isSelecting ? (
+      {listedPlaces.length > 0 && isEditable && !isSelecting ? (
         <FloatingAddButton label="Add place" onPress={addPlace} />
       ) : null}
 

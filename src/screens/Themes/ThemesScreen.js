@@ -49,7 +49,7 @@ export function ThemesScreen({ navigation }) {
         <EmptyState
           icon="albums-outline"
           overline="Welcome to Pinfolio"
-          title="Keep the places you love"
+          title="Keep the places you care about"
           message="Cafés, hikes, bookshops: group places your way."
           action={{ ...newThemeAction, label: 'Create your first theme' }}
           secondaryAction={{ label: 'Import from another app', onPress: () => pickFiles() }}
