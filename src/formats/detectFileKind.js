@@ -1,13 +1,12 @@
+import { BACKUP_HEAD_LENGTH, isBackupHead } from './backup/backupFormat';
+import { MAX_FILE_BYTES as MAX_SPOT_BYTES, listJsonPaths } from './spot/readSpot';
 import { isZip, openZip } from './zip/openZip';
-
-const HEAD_LENGTH = 64;
-const BACKUP_MANIFEST_NAME = 'pinfolio-backup.json';
-const MAX_SPOT_BYTES = 25 * 1024 * 1024;
 
 async function readHead(files, uri) {
   const reader = await files.openReader(uri);
   try {
-    return { size: reader.size, head: await reader.read(0, Math.min(HEAD_LENGTH, reader.size)) };
+    const head = await reader.read(0, Math.min(BACKUP_HEAD_LENGTH, reader.size));
+    return { size: reader.size, head };
   } finally {
     await reader.close();
   }
@@ -15,7 +14,7 @@ async function readHead(files, uri) {
 
 async function holdsPlaceFile(bytes) {
   const { paths } = await openZip(bytes, { maxInflatedBytes: 0 });
-  return paths.some((path) => path.split('/').at(-1) === 'place.json');
+  return listJsonPaths(paths).length > 0;
 }
 
 /**
@@ -26,12 +25,12 @@ export async function detectFileKind(files, { uri, name }) {
   try {
     const { size, head } = await readHead(files, uri);
     // A backup can be gigabytes, so only the name of its first entry is read.
-    if (isZip(head) && String.fromCharCode(...head).includes(BACKUP_MANIFEST_NAME)) return 'backup';
+    if (isBackupHead(head)) return 'backup';
     if (/\.spot$/i.test(name)) return 'spot';
     if (!isZip(head) || size > MAX_SPOT_BYTES) return 'other';
     return (await holdsPlaceFile(await files.readBytes(uri))) ? 'spot' : 'other';
   } catch {
-    // Import preview meets the same failure and says that the file can't be read.
-    return 'spot';
+    // Either screen meets the same failure and explains it. The name says which one fits.
+    return /\.(?:zip|kmz)$/i.test(name) ? 'other' : 'spot';
   }
 }

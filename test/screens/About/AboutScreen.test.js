@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderApp } from '../../support/renderApp';
+
+async function openAbout() {
+  const view = await renderApp();
+  await press('Settings', 'tab');
+  await press('About Pinfolio');
+  return view;
+}
+
+test('says that synced data is on a server', async () => {
+  await openAbout();
+
+  expect(
+    screen.getByText(/stored in Pinfolio’s database on Google’s Firebase servers/),
+  ).toBeOnTheScreen();
+});
+
+test('links to the OpenStreetMap licence', async () => {
+  const { services } = await openAbout();
+
+  await press('OpenStreetMap copyright', 'link');
+
+  expect(services.links.openUrl).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
+});
