@@ -200,15 +200,13 @@ describe('round trip', () => {
       .map((date) => date.toISOString().slice(0, 10)),
   };
 
-  const fieldArbitrary = fc
-    .constantFrom(...FIELD_TYPES)
-    .chain((type) =>
-      fc.record({
-        label: createName(20),
-        type: fc.constant(type),
-        value: fc.option(VALUES_BY_TYPE[type]),
-      }),
-    );
+  const fieldArbitrary = fc.constantFrom(...FIELD_TYPES).chain((type) =>
+    fc.record({
+      label: createName(20),
+      type: fc.constant(type),
+      value: fc.option(VALUES_BY_TYPE[type]),
+    }),
+  );
 
   const sourceArbitrary = fc.record({
     appearance: fc.record({

@@ -16,7 +16,7 @@ export function createMarkdownCss(colors) {
 .notes ol { padding-inline-start: 1.9em; }
 .notes li + li, .notes li > :is(ul, ol) { margin-top: 0.25em; }
 .notes li::marker { color: ${colors.accentText}; }
-.notes blockquote { border-left: 2px solid ${colors.accentIcon}; padding-left: 0.9em; }
+.notes blockquote { border-inline-start: 2px solid ${colors.accentIcon}; padding-inline-start: 0.9em; }
 .notes code { font-family: ${MONOSPACE_FONTS}; font-size: 0.87em; }
 .notes :is(code, pre) { background: ${colors.surface}; border-radius: 6px; }
 .notes :not(pre) > code { padding: 0.1em 0.35em; }
@@ -25,8 +25,13 @@ export function createMarkdownCss(colors) {
 .notes table { border-collapse: collapse; }
 .notes :is(th, td) {
   border-bottom: 1px solid ${colors.border};
+  min-width: 5em;
   padding: 0.4em 1em 0.4em 0;
   text-align: start;
   vertical-align: top;
+}
+@media screen {
+  .notes table { display: block; overflow-x: auto; overflow-wrap: break-word; }
+  .notes :is(th, td) { min-width: 0; }
 }`;
 }

@@ -7,6 +7,6 @@ export function createNotesHtml(markdown, { colors, fontCss, fontSize }) {
   return createHtmlDocument({
     title: 'Notes',
     css: `${fontCss}\nbody { font-size: ${fontSize}px; }${createMarkdownCss(colors)}`,
-    bodyHtml: `<div class="notes">${renderMarkdown(markdown)}</div>`,
+    bodyHtml: `<div class="notes" dir="auto">${renderMarkdown(markdown)}</div>`,
   });
 }

@@ -48,7 +48,9 @@ function renderLocation(place, mapDataUri) {
 }
 
 function renderNotes(notesMarkdown) {
-  return notesMarkdown.trim() && `<div class="notes">${renderMarkdown(notesMarkdown)}</div>`;
+  return (
+    notesMarkdown.trim() && `<div class="notes" dir="auto">${renderMarkdown(notesMarkdown)}</div>`
+  );
 }
 
 function renderField(field, languageTag) {

@@ -3,7 +3,7 @@ import { openZip } from '../zip/openZip';
 import { JSON_ENTRY_NAME, PHOTO_ENTRY_NAME, spotSchema } from './spotSchema';
 
 const MEGABYTE = 1024 * 1024;
-const MAX_FILE_BYTES = 25 * MEGABYTE;
+export const MAX_FILE_BYTES = 25 * MEGABYTE;
 const MAX_INFLATED_BYTES = 50 * MEGABYTE;
 const MAX_JSON_BYTES = 5 * MEGABYTE;
 
@@ -15,13 +15,15 @@ export function assertSpotSize(byteCount) {
 }
 
 /** Finder and Explorer put the files of a compressed directory under that directory's name. */
+export function listJsonPaths(paths) {
+  if (paths.includes(JSON_ENTRY_NAME)) return [JSON_ENTRY_NAME];
+  return paths.filter((path) => path.replaceAll('\\', '/').endsWith(`/${JSON_ENTRY_NAME}`));
+}
+
 function findJsonPath(paths) {
-  if (paths.includes(JSON_ENTRY_NAME)) return JSON_ENTRY_NAME;
-  const nestedPaths = paths.filter((path) =>
-    path.replaceAll('\\', '/').endsWith(`/${JSON_ENTRY_NAME}`),
-  );
-  if (nestedPaths.length === 1) return nestedPaths[0];
-  throw new Error(`Expected one ${JSON_ENTRY_NAME}, found ${nestedPaths.length}`);
+  const jsonPaths = listJsonPaths(paths);
+  if (jsonPaths.length === 1) return jsonPaths[0];
+  throw new Error(`Expected one ${JSON_ENTRY_NAME}, found ${jsonPaths.length}`);
 }
 
 async function readPhoto(archive, path) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/feedback/Banner';
 import { useToast } from '../../components/feedback/ToastContext';
 import { FormFooter } from '../../components/forms/FormFooter';
 import { ContentColumn } from '../../components/primitives/ContentColumn';
+import { NotesTransferBanner } from '../../components/themes/NotesTransferBanner';
 import { SPACING } from '../../design/spacing';
-import { formatCount } from '../../domain/counts';
-import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useSaveAction } from '../../hooks/useSaveAction';
 import { useApp, useCollection } from '../../store/AppContext';
 import {
   findMatchingTheme,
@@ -17,17 +17,8 @@ import {
 import { SummaryCard } from './SummaryCard';
 import { ThemeChoice } from './ThemeChoice';
 
-const MAX_LISTED_LABEL_COUNT = 4;
-
-function describeUnmatchedValues(unmatchedValues) {
-  const labels = unmatchedValues.map(({ label }) => label);
-  const items = labels.slice(0, MAX_LISTED_LABEL_COUNT);
-  if (labels.length > items.length) {
-    items.push(formatCount(labels.length - items.length, 'more value'));
-  }
-  const list = items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items[0];
-  return `${list} will be added to the notes.`;
-}
+// In a lower window, or with larger text, a pinned banner would crowd out the theme choice.
+const MIN_HEIGHT_FOR_PINNED_BANNER = 700;
 
 function getDefaultTheme(receivedPlace, matchingTheme) {
   const isUsable =
@@ -39,7 +30,7 @@ export function ImportForm({ receivedPlace }) {
   const app = useApp();
   const navigation = useNavigation();
   const toast = useToast();
-  const { runningTaskName, runTask } = useExclusiveTask();
+  const { height, fontScale } = useWindowDimensions();
   const [chosenThemeId, setChosenThemeId] = useState(null);
   const allThemes = useCollection((collection) => collection.themes);
   const { newTheme, placeId } = receivedPlace;
@@ -57,13 +48,15 @@ export function ImportForm({ receivedPlace }) {
     [newTheme, ...themes].find(({ id }) => id === chosenThemeId) ??
     getDefaultTheme(receivedPlace, matchingTheme);
   const { unmatchedValues } = transferReceivedValues(receivedPlace, selectedTheme);
+  const transferBanner = <NotesTransferBanner labelledValues={unmatchedValues} />;
+  const isBannerPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_BANNER;
 
-  async function importPlace() {
+  const { runSave, isSaving, errorMessage } = useSaveAction(async () => {
     await importReceivedPlace(app, receivedPlace, selectedTheme.id);
     toast.showSuccess(`Added to ${selectedTheme.name}`);
     // Above an open editor, the navigator presents Place detail as a modal, and the editor stays.
     if (navigation.isFocused()) navigation.replace('PlaceDetail', { placeId });
-  }
+  });
 
   return (
     <>
@@ -83,20 +76,11 @@ export function ImportForm({ receivedPlace }) {
             selectedTheme={selectedTheme}
             onSelect={(theme) => setChosenThemeId(theme.id)}
           />
+          {isBannerPinned ? null : transferBanner}
         </ContentColumn>
       </ScrollView>
-      <FormFooter
-        label="Import"
-        isLoading={runningTaskName !== null}
-        onPress={() => runTask('import', importPlace)}
-      >
-        {unmatchedValues.length > 0 ? (
-          <Banner
-            tone="accent"
-            icon="document-text-outline"
-            message={describeUnmatchedValues(unmatchedValues)}
-          />
-        ) : null}
+      <FormFooter label="Import" error={errorMessage} isLoading={isSaving} onPress={runSave}>
+        {isBannerPinned ? transferBanner : null}
       </FormFooter>
     </>
   );

@@ -16,7 +16,7 @@ const MAX_BADGE_COUNT = 4;
 const STAMP_SIZE = 72;
 
 // Shares of the window height, which keep the theme choice in view below the card.
-const PHOTO_HEIGHT_SHARE = 0.22;
+const PHOTO_HEIGHT_SHARE = 0.2;
 const GRADIENT_HEIGHT_SHARE = 0.14;
 
 function describeValue({ label, value }, fields, languageTag) {

@@ -8,9 +8,12 @@ export function PlaceDates({ place: { createdAt, updatedAt } }) {
     formatRelativeDay(timestamp, clock.now(), locale.languageTag),
   );
 
+  // A bulk import dates `updatedAt` before `createdAt`.
+  const isEditedLater = updatedAt > createdAt && editedDay !== addedDay;
+
   return (
     <Text variant="label" color="textMuted" align="center">
-      {addedDay === editedDay ? `Added ${addedDay}` : `Added ${addedDay} · Edited ${editedDay}`}
+      {isEditedLater ? `Added ${addedDay} · Edited ${editedDay}` : `Added ${addedDay}`}
     </Text>
   );
 }
