@@ -43,22 +43,27 @@ export function decodeValue(key, value) {
   return data;
 }
 
-/**
- * Splits a bulk write into chunks of about `chunkSize` items that share no shard. Writing one
- * chunk a transaction then rewrites each shard once, however many chunks there are.
- */
-export function chunkByShard(items, getItemEntryId, chunkSize) {
-  const itemsByShardName = new Map();
-  for (const item of items) {
-    const shardName = getShardName(getItemEntryId(item));
-    if (!itemsByShardName.has(shardName)) itemsByShardName.set(shardName, []);
-    itemsByShardName.get(shardName).push(item);
-  }
+export function addToShardGroup(itemsByShardName, entryId, item) {
+  const shardName = getShardName(entryId);
+  if (!itemsByShardName.has(shardName)) itemsByShardName.set(shardName, []);
+  itemsByShardName.get(shardName).push(item);
+}
 
+export function joinShardGroups(itemsByShardName, chunkSize) {
   const chunks = [];
   for (const shardItems of itemsByShardName.values()) {
     if (chunks.length === 0 || chunks.at(-1).length >= chunkSize) chunks.push([]);
     chunks.at(-1).push(...shardItems);
   }
   return chunks;
+}
+
+/**
+ * Splits a bulk write into chunks of about `chunkSize` items that share no shard. Writing one
+ * chunk a transaction then rewrites each shard once, however many chunks there are.
+ */
+export function chunkByShard(items, getItemEntryId, chunkSize) {
+  const itemsByShardName = new Map();
+  for (const item of items) addToShardGroup(itemsByShardName, getItemEntryId(item), item);
+  return joinShardGroups(itemsByShardName, chunkSize);
 }

@@ -113,7 +113,8 @@ export class Transaction {
   /**
    * A SyncRecord's `changeTag` is that of the last version known to be in the cloud. These keys
    * are present only while they apply: `isRejected` (the rules refused the record), `isRestored`
-   * (it came from a backup) and `obsoleteAssetRef` (a purged photo's bytes are still in the cloud).
+   * (it came from a backup), and for a purged photo `obsoleteAssetRef` and `hasObsoleteFiles` (its
+   * bytes are still in the cloud, or on this device).
    */
   updateSyncRecord(entity, key, changes) {
     const entry = replaceSyncRecord(this.getEntryOf(entity, key), {

@@ -17,9 +17,10 @@ function markEntryUnsynced(transaction, entry) {
 }
 
 async function markEverythingUnsynced({ database, scope, transact }) {
+  const scheduler = scope.createScheduler();
   for (const tableName of TABLE_NAMES) {
     const entries = [...database.getSnapshot()[tableName].values()];
-    await scope.forEachChunk(chunkEntriesByShard(entries), (chunk) =>
+    await scheduler.forEachAsync(chunkEntriesByShard(entries), (chunk) =>
       transact((transaction) => {
         for (const { id } of chunk) {
           markEntryUnsynced(transaction, transaction.getEntry(tableName, id));

@@ -1,28 +1,27 @@
 import { TABLE_NAMES, getEntryId, getTableName } from '../storage/entries';
-import { chunkByShard } from '../storage/shards';
+import { addToShardGroup, chunkByShard, joinShardGroups } from '../storage/shards';
 
-/** How many records are processed in one task, which then stays under 50 ms without a JIT. */
-export const RECORDS_PER_TASK = 200;
-
-export function splitIntoChunks(items, chunkSize) {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
+// Storing this many records takes well under 50 ms without a JIT.
+const RECORDS_PER_CHUNK = 200;
 
 /**
- * Groups `items`, each `{entity, record}`, into chunks that share no shard, so that storing them
- * chunk by chunk writes each shard once. Themes come first.
+ * Collects items, each `{entity, record}`, and lists them in chunks that share no shard, so that
+ * storing them chunk by chunk writes each shard once. Themes come first.
  */
-export function chunkItemsByShard(items) {
-  const getItemEntryId = ({ entity, record }) => getEntryId(entity, record);
-  return TABLE_NAMES.flatMap((tableName) => {
-    const tableItems = items.filter(({ entity }) => getTableName(entity) === tableName);
-    return chunkByShard(tableItems, getItemEntryId, RECORDS_PER_TASK);
-  });
+export function createShardGroups() {
+  const groupsByTableName = Object.fromEntries(TABLE_NAMES.map((name) => [name, new Map()]));
+
+  return {
+    add(item) {
+      const groups = groupsByTableName[getTableName(item.entity)];
+      addToShardGroup(groups, getEntryId(item.entity, item.record), item);
+    },
+    listChunks: () =>
+      TABLE_NAMES.flatMap((name) => joinShardGroups(groupsByTableName[name], RECORDS_PER_CHUNK)),
+  };
 }
 
-/** Like `chunkItemsByShard` for the entries of one table, which hold about four records each. */
+/** Splits entries, which hold about four records each, into chunks that share no shard. */
 export function chunkEntriesByShard(entries, getId = ({ id }) => id) {
-  return chunkByShard(entries, getId, RECORDS_PER_TASK / 4);
+  return chunkByShard(entries, getId, RECORDS_PER_CHUNK / 4);
 }

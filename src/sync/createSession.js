@@ -29,6 +29,7 @@ export function createSession({ services, database, workIndex, onProgress }) {
   const updateMetadata = (changes) =>
     context.transact((transaction) => transaction.updateMetadata(changes));
 
+  let isReachable = false;
   let pull = null;
   let push = null;
   let mediaQueue = null;
@@ -37,8 +38,19 @@ export function createSession({ services, database, workIndex, onProgress }) {
 
   function reportProgress() {
     if (scope.isClosed()) return;
-    if (push?.isIdle()) notifyPushIdle?.();
+    if (push) coordinateWithPush();
     onProgress();
+  }
+
+  // Listeners would echo a bulk upload batch by batch, which triples its duration.
+  function coordinateWithPush() {
+    if (push.hasBulkUpload()) {
+      pull?.stop();
+      pull = null;
+    } else if (push.isIdle()) {
+      pull ??= startPull(context, getMetadata().syncCursorMs);
+      notifyPushIdle?.();
+    }
   }
 
   async function connect() {
@@ -65,6 +77,7 @@ export function createSession({ services, database, workIndex, onProgress }) {
     await verifyProfile(context);
     const serverTimeMs = await sendHeartbeat();
 
+    isReachable = true;
     pull = startPull(context, getMetadata().syncCursorMs);
     reportProgress();
     await pull.caughtUp;
@@ -113,6 +126,7 @@ export function createSession({ services, database, workIndex, onProgress }) {
     enqueueEntries(entryKeys) {
       push?.enqueueEntries(entryKeys);
       mediaQueue?.enqueueEntries(entryKeys);
+      reportProgress();
     },
 
     recordCompletion() {
@@ -124,8 +138,8 @@ export function createSession({ services, database, workIndex, onProgress }) {
     },
 
     close: () => scope.close(),
-    isReachable: () => pull !== null,
-    isIdle: () => mediaQueue !== null && pull.isIdle() && push.isIdle() && mediaQueue.isIdle(),
+    isReachable: () => isReachable,
+    isIdle: () => [pull, push, mediaQueue].every((worker) => worker?.isIdle()),
     getError: () => mediaQueue?.getError() ?? purgeError,
   };
 }

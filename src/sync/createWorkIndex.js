@@ -3,11 +3,6 @@ import { listPhotoTransfers } from './photoTransfers';
 
 const isRejected = (syncRecord) => syncRecord.isRejected;
 
-/** Lists the records of `entry` that are to be pushed, as `{entity, record}`. */
-export function listPushableItems(entry) {
-  return listEntryItems(entry, (syncRecord) => syncRecord.dirty && !syncRecord.isRejected);
-}
-
 function setOrDelete(map, key, value, shouldSet) {
   if (shouldSet) map.set(key, value);
   else map.delete(key);

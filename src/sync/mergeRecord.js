@@ -37,6 +37,9 @@ function storeRemoteRecord(transaction, entity, remote, local) {
   const hasFileState = entity === 'photo' && !remote.purged;
   transaction.putRecord(entity, hasFileState ? addPhotoFileState(remote, local) : remote);
   markSynced(transaction, entity, remote);
+  if (remote.purged && local?.thumbnailUri) {
+    transaction.updateSyncRecord(entity, remote, { hasObsoleteFiles: true });
+  }
 }
 
 function reviveRecord(transaction, entity, remote, local) {
@@ -49,22 +52,23 @@ function reviveRecord(transaction, entity, remote, local) {
 /** Applies a valid record from the cloud. Merging a version again changes nothing. */
 export function mergeRecord(transaction, entity, remote) {
   const local = transaction.getRecord(entity, remote);
+  const syncRecord = transaction.getSyncRecord(entity, remote);
   const entry = transaction.getEntryOf(entity, remote);
   const resolution = resolveConflict({
     entity,
     local,
     remote,
     deviceId: transaction.metadata.deviceId,
-    isRestored: transaction.getSyncRecord(entity, remote)?.isRestored,
+    isRestored: syncRecord?.isRestored,
     isInUse: remote.purged && local && isRecordInUse(transaction.snapshot, entry, entity, local),
   });
 
   if (resolution === 'ignore') return;
   if (resolution === 'acknowledge') {
-    // A backup can hold the cloud's version of a photo, but never its remoteAssetRef.
-    const isDirty = transaction.getSyncRecord(entity, remote)?.dirty;
-    if (isDirty && entity === 'photo') storeRemoteRecord(transaction, entity, remote, local);
-    else if (isDirty) markSynced(transaction, entity, remote);
+    // A photo from a backup can have the cloud's version, but never has its remoteAssetRef.
+    if (entity === 'photo' && syncRecord.dirty)
+      storeRemoteRecord(transaction, entity, remote, local);
+    else acknowledgeRecord(transaction, entity, remote);
     return;
   }
   if (resolution === 'revive') {

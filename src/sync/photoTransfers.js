@@ -1,5 +1,6 @@
 import { getPhotoPaths } from '../domain/photos';
 import { findSyncRecord } from '../storage/entries';
+import { removePhotoFiles } from './photoFiles';
 import { hasPhotoFiles, isPhotoReferenced } from './references';
 
 const TRANSFER_TIMEOUT_MS = 2 * 60 * 1000;
@@ -10,8 +11,8 @@ const FILE_KEYS = ['localUri', 'thumbnailUri'];
 
 function listTransferTypes(entry, photo) {
   if (photo.purged) {
-    const { dirty, obsoleteAssetRef } = findSyncRecord(entry, 'photo', photo.id);
-    return obsoleteAssetRef && !dirty ? ['removal'] : [];
+    const { dirty, obsoleteAssetRef, hasObsoleteFiles } = findSyncRecord(entry, 'photo', photo.id);
+    return (obsoleteAssetRef || hasObsoleteFiles) && !dirty ? ['removal'] : [];
   }
   if (photo.deleted || !isPhotoReferenced(entry, photo.id)) return [];
   if (hasPhotoFiles(photo)) return photo.uploadState === 'uploaded' ? [] : ['upload'];
@@ -73,14 +74,18 @@ async function downloadFile(session, photo, fileKey) {
   );
 }
 
-async function removeObsoleteAsset({ services, scope, database, transact }, photo) {
+async function removePurgedPhoto({ services, scope, database, transact }, photo) {
   const entry = database.getSnapshot().placeEntries.get(photo.placeId);
   const { obsoleteAssetRef } = findSyncRecord(entry, 'photo', photo.id);
-  for (const ref of obsoleteAssetRef.split(REF_SEPARATOR)) {
+  await removePhotoFiles(services.files, photo.id);
+  for (const ref of obsoleteAssetRef?.split(REF_SEPARATOR) ?? []) {
     await scope.guardWithTimeout(services.mediaStore.remove(ref), TRANSFER_TIMEOUT_MS);
   }
   await transact((transaction) =>
-    transaction.updateSyncRecord('photo', photo, { obsoleteAssetRef: undefined }),
+    transaction.updateSyncRecord('photo', photo, {
+      obsoleteAssetRef: undefined,
+      hasObsoleteFiles: undefined,
+    }),
   );
 }
 
@@ -89,7 +94,7 @@ export const TRANSFER_FUNCTIONS = {
   thumbnailDownload: (session, photo) => downloadFile(session, photo, 'thumbnailUri'),
   upload: uploadPhoto,
   imageDownload: (session, photo) => downloadFile(session, photo, 'localUri'),
-  removal: removeObsoleteAsset,
+  removal: removePurgedPhoto,
 };
 
 /** True for a download whose bytes are not in the cloud, which no retry can change. */

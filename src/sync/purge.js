@@ -2,12 +2,11 @@ import { LIMITS } from '../domain/limits';
 import { STUB_SCHEMAS } from '../domain/schemas';
 import { getNextUpdatedAt } from '../domain/versions';
 import { findSyncRecord } from '../storage/entries';
-import { chunkEntriesByShard, splitIntoChunks } from './chunks';
+import { chunkEntriesByShard } from './chunks';
 import { removeOrphanedFiles, removePhotoFiles } from './photoFiles';
 import { hasContent, isPhotoReferenced } from './references';
 
 const RETENTION_MS = LIMITS.retentionDays * 24 * 60 * 60 * 1000;
-const ENTRIES_PER_SCAN = 1000;
 
 function isExpiredTombstone(record, { cutoff }) {
   return hasContent(record) && record.deleted && record.updatedAt <= cutoff;
@@ -136,16 +135,16 @@ function createCriteria({ services, database }) {
 async function runPurgePass(context) {
   const { services, database, scope } = context;
   const criteria = createCriteria(context);
+  const scheduler = scope.createScheduler();
   let hasPurged = false;
 
   for (const { tableName, hasWork, collectItems } of PURGE_STEPS) {
     const entries = [];
-    await scope.forEachChunk(
-      splitIntoChunks([...database.getSnapshot()[tableName].values()], ENTRIES_PER_SCAN),
-      (chunk) => entries.push(...chunk.filter((entry) => hasWork(entry, criteria))),
-    );
+    await scheduler.forEach(database.getSnapshot()[tableName].values(), (entry) => {
+      if (hasWork(entry, criteria)) entries.push(entry);
+    });
 
-    await scope.forEachChunk(chunkEntriesByShard(entries), async (chunk) => {
+    await scheduler.forEachAsync(chunkEntriesByShard(entries), async (chunk) => {
       const purgeChunk = (transaction) => {
         const expiredItems = chunk.flatMap(({ id }) => collectItems(transaction, id, criteria));
         expiredItems.forEach((item) => replaceWithStub(transaction, item));

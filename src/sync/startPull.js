@@ -1,7 +1,9 @@
 import { ENTITIES } from '../storage/entries';
-import { RECORDS_PER_TASK, chunkItemsByShard, splitIntoChunks } from './chunks';
+import { createShardGroups } from './chunks';
 import { parseDocumentData } from './documents';
 import { mergeRecord } from './mergeRecord';
+import { createTaskScope, createTimeoutError } from './taskScope';
+import { RESPONSE_TIMEOUT_MS } from './timing';
 
 // A server timestamp is the time of the request, not of the commit, so a write can become visible
 // after a later one. Merging a record twice is harmless.
@@ -9,90 +11,110 @@ const CURSOR_OVERLAP_MS = 5 * 60 * 1000;
 const PROBE_INTERVAL_MS = 3000;
 
 /** Validates and merges `changes`, each `{entity, documents}`. Invalid documents are skipped. */
-async function storeChanges({ scope, transact }, changes) {
-  const pulledDocuments = changes.flatMap(({ entity, documents }) =>
-    documents.map((document) => ({ entity, document })),
-  );
+async function storeChanges(changes, scope, transact) {
+  const scheduler = scope.createScheduler();
+  const shardGroups = createShardGroups();
+  // A catch-up receives each document twice, from its query and from its listener.
+  const seenVersions = new Set();
 
-  const items = [];
-  await scope.forEachChunk(splitIntoChunks(pulledDocuments, RECORDS_PER_TASK), (chunk) => {
-    for (const { entity, document } of chunk) {
-      const record = parseDocumentData(entity, document.data());
-      if (record) items.push({ entity, record });
-    }
-  });
+  for (const { entity, documents } of changes) {
+    await scheduler.forEach(documents, (document) => {
+      const data = document.data();
+      const version = `${entity}/${data.id}/${data.updatedAt}/${data.changeTag}/${data.purged}`;
+      if (seenVersions.has(version)) return;
+      seenVersions.add(version);
 
-  await scope.forEachChunk(chunkItemsByShard(items), (chunk) =>
+      const record = parseDocumentData(entity, data);
+      if (record) shardGroups.add({ entity, record });
+    });
+  }
+
+  await scheduler.forEachAsync(shardGroups.listChunks(), (chunk) =>
     transact((transaction) => {
       for (const { entity, record } of chunk) mergeRecord(transaction, entity, record);
     }),
   );
 }
 
-/** Follows the documents that the server stamped after `cursorMs`. */
+/** Follows the documents that the server stamped after `cursorMs`. A failure ends the session. */
 export function startPull(session, cursorMs) {
-  const { connection, scope, request, onProgress } = session;
+  const { connection, request, transact, onProgress } = session;
   const sinceMs = Math.max(0, cursorMs - CURSOR_OVERLAP_MS);
+  const scope = createTaskScope(session.services.clock);
+  scope.onClose(session.scope.onClose(scope.close));
+
   const staleEntities = new Set(ENTITIES);
   const queuedChanges = [];
-  // Until the catch-up is stored, the listeners' changes only queue up.
-  let isStoring = true;
-  let isProbing = false;
+  // Until the catch-up has arrived, the listeners' changes only queue up.
+  let hasCatchUp = false;
+  let isStoring = false;
+  let cancelStaleTimer = null;
+
+  function failSession(error) {
+    if (!scope.isClosed()) session.scope.close(error);
+  }
 
   // A download reports no progress, and a stale listener no failure. A probe tells slow from gone.
-  async function probeWhileStale() {
-    if (isProbing) return;
-    isProbing = true;
-    await scope.sleep(PROBE_INTERVAL_MS);
-    while (staleEntities.size > 0) {
+  function startStaleTimer(staleDurationMs = PROBE_INTERVAL_MS) {
+    async function probe() {
+      if (hasCatchUp && staleDurationMs > RESPONSE_TIMEOUT_MS) {
+        throw createTimeoutError(RESPONSE_TIMEOUT_MS);
+      }
       await request(connection.readProfile());
-      await scope.sleep(PROBE_INTERVAL_MS);
+      if (cancelStaleTimer === cancelTimer) startStaleTimer(staleDurationMs + PROBE_INTERVAL_MS);
     }
-    isProbing = false;
+    const cancelTimer = scope.startTimer(() => probe().catch(failSession), PROBE_INTERVAL_MS);
+    cancelStaleTimer = cancelTimer;
+  }
+
+  function setCurrent(entity, isCurrent) {
+    if (isCurrent) staleEntities.delete(entity);
+    else staleEntities.add(entity);
+
+    if (staleEntities.size === 0) {
+      cancelStaleTimer?.();
+      cancelStaleTimer = null;
+    } else if (!cancelStaleTimer) {
+      startStaleTimer();
+    }
   }
 
   async function storeQueuedChanges() {
     isStoring = true;
-    while (queuedChanges.length > 0) await storeChanges(session, queuedChanges.splice(0));
+    while (queuedChanges.length > 0) await storeChanges(queuedChanges.splice(0), scope, transact);
     isStoring = false;
     onProgress();
   }
 
   function handleChange(entity, { documents, isCurrent }) {
-    if (isCurrent) {
-      staleEntities.delete(entity);
-    } else {
-      staleEntities.add(entity);
-      probeWhileStale().catch(scope.close);
-    }
+    setCurrent(entity, isCurrent);
     if (documents.length > 0) queuedChanges.push({ entity, documents });
-    if (!isStoring) storeQueuedChanges().catch(scope.close);
-    onProgress();
+    if (hasCatchUp && !isStoring) storeQueuedChanges().catch(failSession);
   }
 
   async function catchUp() {
     // Each query equals that of a listener, so the SDK downloads its documents once for both.
-    const changes = await scope.guard(
-      Promise.all(
-        ENTITIES.map(async (entity) => ({
-          entity,
-          documents: await connection.fetchChanges(entity, sinceMs),
-        })),
-      ),
-    );
-    await storeChanges(session, changes);
+    const fetchChanges = async (entity) => ({
+      entity,
+      documents: await connection.fetchChanges(entity, sinceMs),
+    });
+    queuedChanges.unshift(...(await scope.guard(Promise.all(ENTITIES.map(fetchChanges)))));
+    hasCatchUp = true;
     await storeQueuedChanges();
   }
 
   for (const entity of ENTITIES) {
     const onChange = (change) => handleChange(entity, change);
-    scope.onClose(connection.watchChanges(entity, sinceMs, { onChange, onError: scope.close }));
+    scope.onClose(connection.watchChanges(entity, sinceMs, { onChange, onError: failSession }));
   }
-  probeWhileStale().catch(scope.close);
+  startStaleTimer();
+  const caughtUp = catchUp();
+  caughtUp.catch(failSession);
 
   return {
     /** Resolves once everything that the server had at the start is stored. */
-    caughtUp: catchUp(),
-    isIdle: () => staleEntities.size === 0 && !isStoring,
+    caughtUp,
+    isIdle: () => hasCatchUp && !isStoring && staleEntities.size === 0,
+    stop: () => scope.close(),
   };
 }

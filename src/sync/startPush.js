@@ -1,5 +1,5 @@
+import { listEntryItems } from '../storage/entries';
 import { chunkEntriesByShard } from './chunks';
-import { listPushableItems } from './createWorkIndex';
 import { parseDocumentData, toCloudRecord } from './documents';
 import { acknowledgeRecord, mergeRecord } from './mergeRecord';
 import { isSameVersion, isSupersededBy } from './resolveConflict';
@@ -11,8 +11,11 @@ const MAX_SINGLE_WRITES = 10;
 const MAX_BATCH_RECORDS = 100;
 // Small enough for a slow link to deliver a batch within RESPONSE_TIMEOUT_MS.
 const MAX_BATCH_TEXT_LENGTH = 200000;
-const MAX_CONCURRENT_CHUNKS = 3;
+// A chunk is two or three batches.
+const MAX_CONCURRENT_CHUNKS = 4;
+const MIN_BULK_ENTRY_COUNT = 100;
 
+const isPushable = ({ dirty, isRejected }) => dirty && !isRejected;
 const isDenied = (error) => error.code === 'cloud/denied';
 
 function splitIntoBatches(items) {
@@ -100,17 +103,17 @@ export function startPush({ connection, scope, workIndex, transact, request, onP
     return Promise.all(items.map(pushRecord));
   }
 
-  function listItems(entryKey) {
-    const entry = workIndex.pendingEntries.get(entryKey);
-    return entry ? listPushableItems(entry) : [];
-  }
+  const getSyncRecords = (entryKey) => workIndex.pendingEntries.get(entryKey)?.syncRecords ?? [];
 
   async function pushChunk(entryKeys) {
+    // Encoding a full chunk takes long enough to need a task of its own.
+    if (entryKeys.length > MAX_SINGLE_WRITES) await scope.sleep(0);
+
     const items = entryKeys
-      .flatMap(listItems)
+      .filter((key) => workIndex.pendingEntries.has(key))
+      .flatMap((key) => listEntryItems(workIndex.pendingEntries.get(key), isPushable))
       .map(({ entity, record }) => ({ entity, record: toCloudRecord(entity, record) }));
-    const outcomes = [];
-    for (const batch of splitIntoBatches(items)) outcomes.push(...(await pushBatch(batch)));
+    const outcomes = (await Promise.all(splitIntoBatches(items).map(pushBatch))).flat();
     await transact((transaction) => outcomes.forEach((item) => storeOutcome(transaction, item)));
   }
 
@@ -125,7 +128,9 @@ export function startPush({ connection, scope, workIndex, transact, request, onP
   }
 
   function enqueueEntries(entryKeys) {
-    const newKeys = entryKeys.filter((key) => !claimedKeys.has(key) && listItems(key).length > 0);
+    const newKeys = entryKeys.filter(
+      (key) => !claimedKeys.has(key) && getSyncRecords(key).some(isPushable),
+    );
     newKeys.forEach((key) => claimedKeys.add(key));
     // At the front, so that an edit does not wait for a bulk upload.
     const getEntryId = (key) => workIndex.pendingEntries.get(key).id;
@@ -137,5 +142,9 @@ export function startPush({ connection, scope, workIndex, transact, request, onP
   }
 
   enqueueEntries([...workIndex.pendingEntries.keys()]);
-  return { enqueueEntries, isIdle: () => claimedKeys.size === 0 };
+  return {
+    enqueueEntries,
+    isIdle: () => claimedKeys.size === 0,
+    hasBulkUpload: () => claimedKeys.size >= MIN_BULK_ENTRY_COUNT,
+  };
 }

@@ -1,4 +1,5 @@
 import { AppError } from '../domain/AppError';
+import { createTaskScheduler } from '../domain/taskScheduler';
 
 /**
  * Owns the timers, subscriptions and waits of work that can be cancelled. Closing the scope
@@ -56,12 +57,18 @@ export function createTaskScope(clock) {
     });
   }
 
-  /** Awaits `processChunk` for each chunk in turn, and lets the interface run in between. */
-  async function forEachChunk(chunks, processChunk) {
-    for (const [index, chunk] of chunks.entries()) {
-      if (index > 0) await sleep(0);
-      await processChunk(chunk);
-    }
+  /** Returns loops for one piece of long work, which let the interface run in between. */
+  function createScheduler() {
+    const scheduler = createTaskScheduler({ now: clock.now, setTimeout: startTimer });
+    return {
+      forEach: (items, callback) => guard(scheduler.forEach(items, callback)),
+      async forEachAsync(items, callback) {
+        for (const item of items) {
+          await guard(scheduler.yieldIfDue());
+          await callback(item);
+        }
+      },
+    };
   }
 
   return {
@@ -72,7 +79,7 @@ export function createTaskScope(clock) {
     guardWithTimeout,
     startTimer,
     sleep,
-    forEachChunk,
+    createScheduler,
   };
 }
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { saveDraft } from '../../src/store/draftActions';
-import { deletePlaces, writePlace } from '../../src/store/placeActions';
+import { deletePlaces } from '../../src/store/placeActions';
 import { deleteCloudData, turnOnSync } from '../../src/store/syncActions';
 import { addPlace, addTheme, getCollection, getPlace } from '../support/factories';
 import { createEmulatorServices, startEmulatorProxy } from '../support/sync/createEmulatorServices';
 import {
+  addManyPlaces,
   attachTestPhoto,
   editPlace,
   expectConvergence,
@@ -40,21 +41,13 @@ async function waitUntilSynced(apps) {
   for (const app of apps) await waitForStatus(app, 'synced');
 }
 
-function addPlaces(app, theme, placeCount) {
-  const ids = Array.from({ length: placeCount }, () => randomUUID());
-  return app.database.transact((transaction) => {
-    for (const id of ids) writePlace(transaction, { id, changes: { themeId: theme.id, name: id } });
-    return ids;
-  });
-}
-
 test('every kind of record passes the rules and reaches a device that signs in later', async () => {
   const phone = await startSignedOutDevice();
   const theme = await addTheme(phone, { fields: { 'Terrace?': 'toggle', Price: 'number' } });
   const place = await addPlace(phone, theme, { values: { 'Terrace?': true, Price: 2.5 } });
   await attachTestPhoto(phone, place.id);
   await saveDraft(phone, { id: place.id, isNewPlace: false, photoId: null, formJson: '{}' });
-  await addPlaces(phone, theme, 250);
+  await addManyPlaces(phone, theme, 250);
   await signIn(phone);
 
   const tablet = await startDevice();
@@ -95,7 +88,7 @@ test('the later of two concurrent edits wins, and the earlier one is kept', asyn
 
 test('a record that the rules refuse is set aside while the rest of its batch uploads', async () => {
   const phone = await startSignedOutDevice();
-  const [invalidId] = await addPlaces(phone, await addTheme(phone), 30);
+  const [invalidId] = await addManyPlaces(phone, await addTheme(phone), 30);
   await phone.database.transact((transaction) =>
     transaction.putRecord('place', { ...getPlaceEntry(phone, invalidId).place, rating: 9 }),
   );

@@ -30,13 +30,13 @@ export function createSimulation() {
     });
   }
 
-  async function launchSettledApp(services) {
+  async function launchDevice(services) {
     const app = await launchApp(services);
     await settle();
     return app;
   }
 
-  const startSignedOutDevice = (options) => launchSettledApp(createServices(options));
+  const startSignedOutDevice = (options) => launchDevice(createServices(options));
 
   async function signIn(app) {
     await turnOnSync(app);
@@ -55,6 +55,7 @@ export function createSimulation() {
     settle,
     signIn,
     createServices,
+    launchDevice,
     startSignedOutDevice,
     startDevice,
 
@@ -71,7 +72,7 @@ export function createSimulation() {
     /** Resolves with the new app, which runs on the storage of the stopped one. */
     restartDevice(app) {
       stopApp(app);
-      return launchSettledApp(app.services);
+      return launchDevice(app.services);
     },
 
     async setOnline(app, isOnline) {
