@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PlaceRow } from '../../components/places/PlaceRow';
 import { Divider } from '../../components/primitives/Divider';
 import { IconButton } from '../../components/primitives/IconButton';
+import { ListCell } from '../../components/primitives/ListCell';
 import { Text } from '../../components/primitives/Text';
 import { SPACING } from '../../design/spacing';
 import { formatCount } from '../../domain/counts';
@@ -33,6 +34,7 @@ export function ClusterListCard({ collection, places, onPlacePress, onClose }) {
       <View style={[styles.list, { height: listHeight }]}>
         <FlashList
           data={places}
+          CellRendererComponent={ListCell}
           keyExtractor={({ id }) => id}
           renderItem={({ item: place }) => (
             <PlaceRow

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { ListCell } from '../../components/primitives/ListCell';
 import { SPACING } from '../../design/spacing';
 import { useDistanceText } from '../../hooks/useDistanceText';
 import { selectFields, selectPlaceTheme } from '../../store/selectors';
@@ -75,6 +76,7 @@ export function ResultList({ collection, query, groups }) {
       ref={listRef}
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={getItemKey}
       getItemType={(item) => (isGroup(item) ? 'header' : 'place')}
       stickyHeaderIndices={headerIndices}

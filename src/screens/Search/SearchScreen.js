@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -33,8 +33,9 @@ export function SearchScreen({ navigation }) {
   const { places } = collection;
   const index = useSearchIndex(collection);
   const [text, setText] = useState('');
-  // Typing stays ahead of the list, which takes longer to render than the field.
-  const query = useDeferredValue(text.trim());
+  // Not a deferred value: FlashList changes its layouts while rendering, so it throws when an event
+  // arrives during a render that has been interrupted.
+  const query = text.trim();
 
   const suggestions = useSuggestedPlaces(places);
   const groups = useMemo(() => index && searchPlaces(index, query), [index, query]);
