@@ -10,7 +10,7 @@ import { selectThemePlaces } from './selectors';
 import { assertThemeCapacity } from './themeActions';
 
 // Small enough that building and serializing one chunk stays within a few frames.
-const PLACES_PER_CHUNK = 150;
+const PLACES_PER_CHUNK = 100;
 
 async function readBoundedBytes(files, uri) {
   const size = await files.getSize(uri);

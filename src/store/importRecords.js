@@ -1,7 +1,7 @@
 import { AppError } from '../domain/AppError';
 import { getFieldValueId } from '../domain/fieldValues';
 import { canImportOver } from '../domain/importRules';
-import { RECORD_SCHEMAS } from '../domain/schemas';
+import { fieldDefSchema, placeSchema, themeSchema } from '../domain/schemas';
 import { isLive } from '../domain/versions';
 import { writePlace } from './placeActions';
 
@@ -11,15 +11,12 @@ import { writePlace } from './placeActions';
  */
 const IMPORTED_UPDATED_AT = '2000-01-01T00:00:00.000Z';
 
-/** Stores `content` as the oldest possible version of a record, unless that record exists. */
-function insertRecord(transaction, entity, content) {
-  if (transaction.getRecord(entity, content)) return;
-  const record = RECORD_SCHEMAS[entity].parse({
-    ...content,
-    updatedAt: IMPORTED_UPDATED_AT,
-    changeTag: transaction.changeTag,
-    deleted: false,
-  });
+function createRecord({ changeTag }, content) {
+  return Object.assign(content, { updatedAt: IMPORTED_UPDATED_AT, changeTag, deleted: false });
+}
+
+function insertRecordIfAbsent(transaction, entity, record) {
+  if (transaction.getRecord(entity, record)) return;
   transaction.putRecord(entity, record);
   transaction.markDirty(entity, record);
 }
@@ -28,11 +25,16 @@ export function writeImportedThemes(transaction, plannedThemes) {
   plannedThemes.forEach(({ id, name, icon, color, newFields }, index) => {
     const sortIndex = transaction.snapshot.themeEntries.size + index;
     const createdAt = transaction.timestamp;
-    insertRecord(transaction, 'theme', { id, name, icon, color, sortIndex, createdAt });
-    if (!isLive(transaction.getRecord('theme', { id }))) {
+    const theme = createRecord(transaction, { id, name, icon, color, sortIndex, createdAt });
+    insertRecordIfAbsent(transaction, 'theme', themeSchema.parse(theme));
+    if (!isLive(transaction.getRecord('theme', theme))) {
       throw new AppError('collection/theme-missing', `Theme ${id} was deleted after planning`);
     }
-    for (const field of newFields) insertRecord(transaction, 'fieldDef', field);
+
+    for (const field of newFields) {
+      const fieldDef = fieldDefSchema.parse(createRecord(transaction, { ...field }));
+      insertRecordIfAbsent(transaction, 'fieldDef', fieldDef);
+    }
   });
 }
 
@@ -51,10 +53,17 @@ export function writeImportedPlace(transaction, { id, savedAt, content, valueByF
     return true;
   }
 
-  insertRecord(transaction, 'place', { ...changes, id, deletionCause: null, versionVector: {} });
+  const place = createRecord(transaction, {
+    ...changes,
+    id,
+    deletionCause: null,
+    versionVector: {},
+  });
+  insertRecordIfAbsent(transaction, 'place', placeSchema.parse(place));
+  // The plan has validated each value against its field's type.
   for (const [fieldId, value] of Object.entries(valueByFieldId)) {
-    const key = { id: getFieldValueId(id, fieldId), placeId: id };
-    insertRecord(transaction, 'fieldValue', { ...key, fieldId, value });
+    const fieldValue = { id: getFieldValueId(id, fieldId), placeId: id, fieldId, value };
+    insertRecordIfAbsent(transaction, 'fieldValue', createRecord(transaction, fieldValue));
   }
   return true;
 }

@@ -1,5 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 
+const MAX_YEAR = 9999;
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const TIME = /(?:T|,? +)(\d{1,2}):(\d\d)(?::(\d\d)(?:\.\d+)?)? *([ap]m)? *(Z|[+-]\d\d:?\d\d)?$/i;
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
@@ -70,7 +71,8 @@ export function parseDate(text, order) {
 /** Returns an ISO timestamp, or null. A time without a zone is local; no time means noon. */
 export function parseTimestamp(text, order) {
   const date = new Date(UTC_TIMESTAMP.test(text) ? text : spellIsoTimestamp(text, order));
-  return Number.isNaN(date.getTime()) ? null : date.toISOString();
+  // This is also false for an invalid date.
+  return date.getUTCFullYear() <= MAX_YEAR ? date.toISOString() : null;
 }
 
 function spellIsoTimestamp(text, order) {

@@ -50,6 +50,7 @@ describe('a spreadsheet', () => {
     ['a WKT column', 'WKT,name\nPOINT (-2.25 48.5),Café Krähe'],
     ['a map link', 'name,link\nCafé Krähe,"https://maps.apple.com/?ll=48.5,-2.25"'],
     ['a name column of another label', 'Restaurant,lat,lon\nCafé Krähe,48.5,-2.25'],
+    ['a Markdown table', '| name | lat | lon |\n|---|---|---|\n| Café Krähe | 48.5 | -2.25 |'],
     ['a Markdown code fence', '```csv\nname,lat,lon\nCafé Krähe,48.5,-2.25\n```\n'],
   ])('is read with %s', async (description, text) => {
     expect((await importCsv(text)).places).toMatchObject([CAFE]);
@@ -75,6 +76,16 @@ describe('a spreadsheet', () => {
     const { plan } = await importCsv('name,lat,lon,address,notes', 'A,1.5,2.5,,', 'B,48,85,2,29,,');
 
     expect(plan.skipped).toEqual([{ code: 'import/extra-cells', itemName: 'Row 3: B' }]);
+  });
+
+  it('skips such a row even when it omits its blank cells', async () => {
+    const { places } = await importCsv(
+      'name,lat,lon,address,notes,rating',
+      'A,1,2',
+      'B,48,85,2,29',
+    );
+
+    expect(places).toMatchObject([{ name: 'A' }]);
   });
 
   it('skips a row of totals', async () => {

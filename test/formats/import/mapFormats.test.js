@@ -164,6 +164,15 @@ describe('GeoJSON', () => {
     expect(place.values).toEqual({ seats: 1.234, open: true, 'contact web': 'http://a.example' });
   });
 
+  it.each([
+    ['Mapstr', { name: 'A', icon: 'bar', tags: ['late'], seats: 4 }],
+    ['Takeout', { title: 'A', google_maps_url: 'http://maps.google.com/?cid=1', seats: 4 }],
+  ])('keeps the properties of a file that only resembles %s', async (description, properties) => {
+    const { place } = await importFiles({ 'a.json': createGeoJson([[2.5, 48.5], properties]) });
+
+    expect(place).toMatchObject({ name: 'A', values: { seats: 4 } });
+  });
+
   it('does not pin projected coordinates', async () => {
     const { place } = await importFiles({
       'a.json': createGeoJson([[255422, 6250868], { name: 'A' }]),

@@ -6,14 +6,16 @@ import { readCsvRecords } from './csvRecords';
 import { isMapstrHeader, parseMapstrCsv } from './mapstr';
 import { isTakeoutHeader, parseTakeoutList } from './takeoutList';
 
+const SPLIT_COORDINATES = /^ *-?\d+,\d+, *-?\d+,\d+$/;
 const TOTAL_LABEL = /^(?:(?:grand )?totals?|sum|summe|gesamt|totale|totaal):?$/i;
 
 /** Whether an unquoted delimiter has moved the cells of a record into the wrong columns. */
 function hasShiftedCells(cells, labels, latitudeIndex) {
-  const extraCells = cells.slice(labels.length);
-  if (extraCells.some((cell) => cell.trim() !== '')) return true;
-  // 48,85 followed by empty cells would otherwise be read as latitude 48 and longitude 85.
-  return extraCells.length > 0 && /^\s*-?\d+\s*$/.test(cells[latitudeIndex] ?? '');
+  if (cells.length === labels.length) return false;
+  if (cells.slice(labels.length).some((cell) => cell.trim() !== '')) return true;
+  // 48,85,2,29 before blank cells would otherwise be read as latitude 48 and longitude 85.
+  const coordinateCells = latitudeIndex < 0 ? [] : cells.slice(latitudeIndex, latitudeIndex + 4);
+  return SPLIT_COORDINATES.test(coordinateCells.join());
 }
 
 /** "Total" is also a petrol station, so a column has to add up as well. */
@@ -37,7 +39,7 @@ export async function parseCsv(text, context) {
   const latitudeIndex = labels.findIndex((label) => findRole(label) === 'latitude');
   const rows = [];
   await context.scheduler.forEach(records, ({ cells, itemName }) => {
-    if (cells.length > labels.length && hasShiftedCells(cells, labels, latitudeIndex)) {
+    if (hasShiftedCells(cells, labels, latitudeIndex)) {
       context.skipItem('import/extra-cells', `${itemName}: ${cells[0]}`);
     } else {
       rows.push({ candidate: createCandidate(), cells, itemName });

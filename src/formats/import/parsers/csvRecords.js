@@ -55,8 +55,9 @@ function removeSpacesBeforeQuotes(text, { delimiter, index }) {
   );
 }
 
+/** A rule such as "---" under the header counts as blank. */
 function isBlank(cells) {
-  return cells.every((cell) => cell.trim() === '');
+  return cells.every((cell) => /^[\s:-]*$/.test(cell));
 }
 
 /**

@@ -79,6 +79,7 @@ function applyPlacemarkGeometry(candidate, placemark, geometry) {
 /** Reads KML from Google My Maps, Google Earth, Organic Maps and Pinfolio. */
 export async function parseKml(document, context) {
   const placemarks = Array.from(document.getElementsByTagName('Placemark'));
+  await context.scheduler.yieldIfDue();
   const getListName = createListNameLookup();
   const table = createKeyedTable();
   let hasNetworkLink = false;

@@ -17,10 +17,11 @@ export function isMapstrHeader(labels) {
 }
 
 export function isMapstrFeature({ properties }) {
-  const { tags } = properties;
-  const hasMapstrKeys =
-    'icon' in properties && ('userComment' in properties || Array.isArray(tags));
-  return hasMapstrKeys || (Array.isArray(tags) && typeof tags[0]?.color === 'string');
+  const hasMapstrKey = 'userComment' in properties || Array.isArray(properties.tags);
+  const hasOnlyMapstrKeys = Object.keys(properties).every((key) =>
+    REQUIRED_KEYS.includes(key.toLowerCase()),
+  );
+  return (hasMapstrKey && hasOnlyMapstrKeys) || typeof properties.tags?.[0]?.color === 'string';
 }
 
 function createMapstrCandidate(origin, { name, address, userComment }, tagNames) {
@@ -42,6 +43,10 @@ export function parseMapstrGeoJson(features, context) {
     const tagNames = tags.map((tag) => tag?.name ?? tag);
     const candidate = createMapstrCandidate('mapstrGeoJson', properties, tagNames);
     candidate.listColor = tags[0]?.color ?? null;
+    for (const [label, value] of Object.entries(properties)) {
+      const isUnknown = !REQUIRED_KEYS.includes(label.toLowerCase());
+      if (isUnknown && readText(value)) candidate.noteValues.push({ label, value });
+    }
     applyGeometry(candidate, geometry);
     context.addCandidate(candidate, `Place ${index + 1}`);
   });

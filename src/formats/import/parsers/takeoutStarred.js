@@ -1,13 +1,17 @@
 import { createCandidate, readText } from '../candidate';
 import { applyGeometry } from '../geometry';
+import { findRole } from '../table/columns';
 import { applyAngleCells } from '../table/positionCells';
 import { applyRating, applySavedAt } from '../table/readTable';
 import { applyTakeoutLink } from './takeoutLink';
 
 export function isTakeoutFeature({ properties }) {
-  const hasOldShape = 'Google Maps URL' in properties && 'Published' in properties;
-  const hasNewShape = 'google_maps_url' in properties && !('name' in properties);
-  return hasOldShape || hasNewShape || ('Google Maps URL' in properties && !!properties.Location);
+  if ('Google Maps URL' in properties) {
+    return 'Published' in properties || typeof properties.Location === 'object';
+  }
+  // Takeout nests the name in `location`. Other files with such a link have it beside the link.
+  const isNameKey = (key) => findRole(key) === 'name';
+  return 'google_maps_url' in properties && !Object.keys(properties).some(isNameKey);
 }
 
 /** "Labeled places.json" holds Home and Work. Takeout translates its name. */

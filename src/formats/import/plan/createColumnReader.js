@@ -1,5 +1,4 @@
-import { formatPlainValue, isValidFieldValue } from '../../../domain/fieldValues';
-import { LIMITS } from '../../../domain/limits';
+import { VALUE_SCHEMAS, formatPlainValue } from '../../../domain/fieldValues';
 import { detectDateOrder, parseDate } from '../dates';
 import { normalizeNumberText } from '../numbers';
 
@@ -49,12 +48,11 @@ function parseToggle(value) {
 
 function parseLink(value) {
   const link = String(value).replace(/^www\./i, 'https://$&');
-  return isValidFieldValue(link, 'link') ? link : null;
+  return VALUE_SCHEMAS.link.safeParse(link).data ?? null;
 }
 
 function parseText(value) {
-  const text = formatPlainValue(value);
-  return text.length <= LIMITS.valueLength ? text : null;
+  return VALUE_SCHEMAS.text.safeParse(formatPlainValue(value)).data ?? null;
 }
 
 /** Each takes a whole column, and returns a function from one value to the typed value or null. */
@@ -66,28 +64,30 @@ const PARSER_FACTORIES = {
   text: () => parseText,
 };
 
-function describeColumn({ label, values }) {
+async function describeColumn({ label, values }, scheduler) {
   const distinctValues = [...new Set(values)];
   const parserByType = {};
   const getParser = (type) => (parserByType[type] ??= PARSER_FACTORIES[type](distinctValues));
-  const fitsType = (type) => distinctValues.every((value) => getParser(type)(value) !== null);
-  const specificType = ['toggle', 'number', 'link', 'date'].find(fitsType);
-  return {
-    getParser,
-    type: specificType && !CODE_LABEL.test(label) ? specificType : 'text',
-    hasAmbiguousDates: !specificType && detectDateOrder(distinctValues) === 'ambiguous',
-  };
+
+  let fittingTypes = CODE_LABEL.test(label) ? [] : ['toggle', 'number', 'link', 'date'];
+  await scheduler.forEach(distinctValues, (value) => {
+    fittingTypes = fittingTypes.filter((type) => getParser(type)(value) !== null);
+  });
+  const [type = 'text'] = fittingTypes;
+  const hasAmbiguousDates = type === 'text' && detectDateOrder(distinctValues) === 'ambiguous';
+  return { type, getParser, hasAmbiguousDates };
 }
 
 /**
- * Returns a memoized function from a file's column to `{type, getParser(type), hasAmbiguousDates}`.
+ * Returns a memoized async function from a file's column to `{type, getParser(type), hasAmbiguousDates}`.
  * `type` is the most specific one that holds every value without a guess. The whole column decides,
  * even when its rows go to different themes.
  */
-export function createColumnReader() {
+export function createColumnReader(scheduler) {
   const descriptionByColumn = new Map();
   return function readColumn(column) {
-    if (!descriptionByColumn.has(column)) descriptionByColumn.set(column, describeColumn(column));
+    if (!descriptionByColumn.has(column))
+      descriptionByColumn.set(column, describeColumn(column, scheduler));
     return descriptionByColumn.get(column);
   };
 }

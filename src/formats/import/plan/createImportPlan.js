@@ -24,7 +24,7 @@ export async function createImportPlan(fileContent, { themeEntries, placeEntries
   const { candidateById, duplicates } = await removeDuplicates(candidates, placeEntries, scheduler);
   const notices = [...fileContent.notices];
   const themes = [];
-  const readColumn = createColumnReader();
+  const readColumn = createColumnReader(scheduler);
 
   for (const { members, ...theme } of await planThemes(candidateById, themeEntries, scheduler)) {
     const themeId = theme.id;

@@ -19,7 +19,7 @@ export async function planFields(candidates, { themeId, fieldDefs, readColumn },
   const newFields = [];
   const notices = [];
 
-  function findOrPlanField(column) {
+  function findOrPlanField(column, type) {
     const label = column.label.trim();
     const key = getNameKey(label);
     if (fieldByKey.has(key)) return fieldByKey.get(key);
@@ -33,7 +33,7 @@ export async function planFields(candidates, { themeId, fieldDefs, readColumn },
       return null;
     }
     const sortIndex = firstSortIndex + newFields.length;
-    const field = { id, themeId, label, type: readColumn(column).type, sortIndex };
+    const field = { id, themeId, label, type, sortIndex };
     newFields.push(field);
     fieldByKey.set(key, field);
     return field;
@@ -46,9 +46,8 @@ export async function planFields(candidates, { themeId, fieldDefs, readColumn },
 
   const targetByColumn = new Map();
   for (const column of [...columns].sort((first, second) => first.index - second.index)) {
-    await scheduler.yieldIfDue();
-    const field = findOrPlanField(column);
-    const { getParser, hasAmbiguousDates } = readColumn(column);
+    const { type, getParser, hasAmbiguousDates } = await readColumn(column);
+    const field = findOrPlanField(column, type);
     targetByColumn.set(column, field ? { field, parseValue: getParser(field.type) } : {});
     if (hasAmbiguousDates) notices.push({ code: 'import/ambiguous-dates', itemName: column.label });
   }

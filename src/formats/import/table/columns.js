@@ -9,7 +9,7 @@ const KEYS_BY_ROLE = {
   longitude:
     'longitude lon lng long langengrad laengengrad lange longitud longitudine lengtegraad долгота 経度 经度 x',
   address:
-    'address addr streetaddress formattedaddress adresse adress adres anschrift direccion indirizzo endereco morada адрес 住所 地址 주소 location',
+    'address addr streetaddress formattedaddress adresse adress adres anschrift direccion indirizzo endereco morada адрес 住所 地址 주소 street strasse location',
   notes:
     'notes note notesmarkdown description desc usercomment comment comments notiz notizen beschreibung bemerkung kommentar commentaire remarques remarks notas descripcion descrizione notities opmerkingen memo заметки メモ 备注',
   rating:
