@@ -19,9 +19,12 @@ function drawSystemBars({ top, bottom }) {
 
 /** Runs in the page. */
 function areAssetsLoaded() {
-  return (
-    document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete)
-  );
+  // A lazy image outside the window, or on a covered screen, never loads.
+  const shownImages = [...document.images].filter((image) => {
+    const { top, bottom } = image.getBoundingClientRect();
+    return bottom > 0 && top < window.innerHeight;
+  });
+  return document.fonts.status === 'loaded' && shownImages.every((image) => image.complete);
 }
 
 /** Writes `${pathPrefix}-light.png` and `${pathPrefix}-dark.png`, as far as `colorSchemes` lists them. */

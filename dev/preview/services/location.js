@@ -1,8 +1,11 @@
 import { AppError } from '../../../src/domain/AppError';
 
+// While the map watches the position, Chromium delivers no new one until the position changes.
+const POSITION_OPTIONS = { timeout: 10000, maximumAge: Infinity };
+
 function readPosition() {
   return new Promise((resolve, reject) => {
-    navigator.geolocation.getCurrentPosition(resolve, reject, { timeout: 10000 });
+    navigator.geolocation.getCurrentPosition(resolve, reject, POSITION_OPTIONS);
   });
 }
 

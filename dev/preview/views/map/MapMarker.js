@@ -15,7 +15,9 @@ export function MapMarker({ marker, point, onPress, onDragEnd }) {
 
   function handlePointerDown(event) {
     event.stopPropagation();
-    const dragHandlers = draggable ? { onDrag: setDragOffset, onDragEnd: handleDragEnd } : {};
+    const dragHandlers = draggable
+      ? { onDrag: (offset) => setDragOffset(offset), onDragEnd: handleDragEnd }
+      : {};
     trackPointer(event, { onPress, ...dragHandlers });
   }
 

@@ -55,7 +55,7 @@ export function MapSurface({
     trackPointer(event, {
       onPress,
       onLongPress: () => onLongPress?.(position),
-      onDrag: ({ x, y }) => setCamera(panCamera(camera, x, y)),
+      onDrag: (_, step) => setCamera((current) => panCamera(current, step.x, step.y)),
     });
   }
 
