@@ -43,10 +43,14 @@ function storeRemoteRecord(transaction, entity, remote, local) {
 }
 
 function reviveRecord(transaction, entity, remote, local) {
+  // A tombstone holds later content than a backup does. A stub holds none.
+  const content = remote.purged
+    ? local
+    : { ...local, ...remote, deleted: false, deletionCause: null };
   // The device that purged a photo also removes its bytes from the cloud.
   const uploadReset = hasPhotoFiles(local) && { remoteAssetRef: null, uploadState: 'pending' };
   transaction.putRecord(entity, remote);
-  transaction.editRecord(entity, { ...local, ...uploadReset });
+  transaction.editRecord(entity, { ...content, ...uploadReset });
 }
 
 /** Applies a valid record from the cloud. Merging a version again changes nothing. */

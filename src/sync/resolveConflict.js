@@ -38,7 +38,7 @@ function hasUnseenEdit(local, remote, deviceId) {
  *   - 'acknowledge': `local` has reached the cloud.
  *   - 'replace': `remote` is later.
  *   - 'replaceAndKeep': `remote` is later, and `local` becomes a kept version.
- *   - 'revive': `remote` deletes what is still needed, so `local` is saved again on top of it.
+ *   - 'revive': `remote` deletes what is still needed, so the record is saved again on top of it.
  */
 export function resolveConflict({ entity, local, remote, deviceId, isRestored, isInUse }) {
   if (!local) return 'replace';

@@ -250,6 +250,17 @@ describe('a place restored from a backup', () => {
     expect(getPlace(laptop, place.id)).toMatchObject({ name: 'Newer', keptVersion: null });
   });
 
+  test('keeps an edit that was made between the backup and the deletion', async () => {
+    await editPlace(phone, place.id, { name: 'Newer' });
+    await deletePlaces(phone, [place.id]);
+    const laptop = await simulation.startSignedOutDevice();
+
+    await restore(laptop);
+    await simulation.signIn(laptop);
+
+    expect(getPlace(laptop, place.id).name).toBe('Newer');
+  });
+
   test('can be deleted by another device afterwards', async () => {
     const laptop = await simulation.startSignedOutDevice();
     await restore(laptop);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { addManyPlaces } from '../support/addManyPlaces';
 import { addPlace, addTheme, getCollection, getPlace } from '../support/factories';
 import { DAY_MS, UID, createSimulation } from '../support/sync/createSimulation';
 import {
-  addManyPlaces,
   editPlace,
   expectConvergence,
   getPlaceEntry,
@@ -114,13 +114,14 @@ test('a first download writes each storage shard once', async () => {
 
 test('a relaunch with 10 remote changes reads at most 30 documents', async () => {
   const phone = await simulation.startDevice();
-  const placeIds = await addManyPlaces(phone, await addTheme(phone), 1000);
+  await addManyPlaces(phone, await addTheme(phone), 1000);
   await simulation.settle();
   simulation.skipDays(1);
   const tablet = await simulation.startDevice();
   const { counts } = tablet.services.cloud;
   stopApp(tablet);
-  for (const id of placeIds.slice(0, 10)) await editPlace(phone, id, { rating: 4 });
+  for (const { id } of getCollection(phone).places.slice(0, 10))
+    await editPlace(phone, id, { rating: 4 });
   await simulation.settle();
   counts.documentReads = 0;
 

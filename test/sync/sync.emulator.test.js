@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { saveDraft } from '../../src/store/draftActions';
 import { deletePlaces } from '../../src/store/placeActions';
 import { deleteCloudData, turnOnSync } from '../../src/store/syncActions';
+import { addManyPlaces } from '../support/addManyPlaces';
 import { addPlace, addTheme, getCollection, getPlace } from '../support/factories';
 import { createEmulatorServices, startEmulatorProxy } from '../support/sync/createEmulatorServices';
 import {
-  addManyPlaces,
   attachTestPhoto,
   editPlace,
   expectConvergence,
@@ -88,7 +88,8 @@ test('the later of two concurrent edits wins, and the earlier one is kept', asyn
 
 test('a record that the rules refuse is set aside while the rest of its batch uploads', async () => {
   const phone = await startSignedOutDevice();
-  const [invalidId] = await addManyPlaces(phone, await addTheme(phone), 30);
+  await addManyPlaces(phone, await addTheme(phone), 30);
+  const { id: invalidId, name } = getCollection(phone).places[0];
   await phone.database.transact((transaction) =>
     transaction.putRecord('place', { ...getPlaceEntry(phone, invalidId).place, rating: 9 }),
   );
@@ -96,9 +97,7 @@ test('a record that the rules refuse is set aside while the rest of its batch up
   await turnOnSync(phone);
   await waitForState(phone.syncStore, ({ pendingCount }) => pendingCount === 1);
 
-  expect(getSyncState(phone).rejectedRecords).toEqual([
-    { entity: 'place', id: invalidId, name: invalidId },
-  ]);
+  expect(getSyncState(phone).rejectedRecords).toEqual([{ entity: 'place', id: invalidId, name }]);
 });
 
 test('the rules accept the stubs of a purged place and of its value', async () => {

@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { createApp, startApp } from '../../../src/store/createApp';
 import { addPhoto } from '../../../src/store/photoActions';
-import { savePlace, writePlace } from '../../../src/store/placeActions';
+import { savePlace } from '../../../src/store/placeActions';
 import { TABLE_NAMES, listEntryItems } from '../../../src/storage/entries';
 import { toCloudRecord } from '../../../src/sync/documents';
 import { createJpegBytes } from '../fakes/createFakeImages';
@@ -62,15 +60,6 @@ export function getPlaceEntry(app, placeId) {
 
 export function editPlace(app, placeId, changes) {
   return savePlace(app, { id: placeId, changes });
-}
-
-/** Saves `placeCount` places in one transaction, each named by its id. Resolves with the ids. */
-export function addManyPlaces(app, theme, placeCount) {
-  const ids = Array.from({ length: placeCount }, () => randomUUID());
-  return app.database.transact((transaction) => {
-    for (const id of ids) writePlace(transaction, { id, changes: { themeId: theme.id, name: id } });
-    return ids;
-  });
 }
 
 /** Stores a photo for the place, which does not refer to it yet. */
