@@ -1,11 +1,11 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip } from 'fflate';
+import { computeChecksum } from './computeChecksum';
 
-// The checksum of one chunk takes a few milliseconds on Hermes.
-export const CHUNK_BYTES = 128 * 1024;
+const STORE_METHOD = 0;
 
 /**
  * Streams a zip archive into `fileWriter`. Entries are stored, not deflated: JPEGs don't shrink,
- * and deflating in JavaScript would take longer than everything else.
+ * and deflating the rest in JavaScript would cost seconds to save a few megabytes.
  */
 export function createZipWriter(fileWriter, scheduler) {
   const pendingChunks = [];
@@ -19,16 +19,13 @@ export function createZipWriter(fileWriter, scheduler) {
     await scheduler.yieldIfDue();
   }
 
-  async function addEntry(name, bytes) {
-    const entry = new ZipPassThrough(name);
+  async function addEntry(filename, bytes) {
+    const crc = await computeChecksum(bytes, scheduler);
+    // A ZipInputFile: `add` gives it the `ondata` that takes its content.
+    const entry = { filename, crc, size: bytes.length, compression: STORE_METHOD };
     zip.add(entry);
-    let offset = 0;
-    do {
-      const endOffset = offset + CHUNK_BYTES;
-      entry.push(bytes.subarray(offset, endOffset), endOffset >= bytes.length);
-      await flushChunks();
-      offset = endOffset;
-    } while (offset < bytes.length);
+    entry.ondata(null, bytes, true);
+    await flushChunks();
   }
 
   function finishArchive() {

@@ -1,22 +1,10 @@
-import { ZipPassThrough, inflateSync } from 'fflate';
-import { CHUNK_BYTES } from './createZipWriter';
+import { inflateSync } from 'fflate';
+import { computeChecksum } from './computeChecksum';
 import { readDataOffset, readRange, readZipDirectory } from './zipDirectory';
 
 const DEFLATE_METHOD = 8;
 // Several times the largest photo and the largest list entry.
 const MAX_ENTRY_BYTES = 16 * 1024 * 1024;
-
-// fflate offers its CRC-32 only as the `crc` of an entry.
-async function computeChecksum(bytes, scheduler) {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => {};
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    entry.push(bytes.subarray(offset, offset + CHUNK_BYTES));
-    await scheduler.yieldIfDue();
-  }
-  entry.push(new Uint8Array(0), true);
-  return entry.crc >>> 0;
-}
 
 /**
  * Reads a zip archive one entry at a time, through its central directory. fflate's streaming
