@@ -1,7 +1,9 @@
+import { shortenText } from '../shortenText';
 import { foldText, parseQuery } from './foldText';
 import { listSearchableTexts } from './searchableTexts';
 
 // An excerpt has one line, and its match has to stay visible on a narrow phone.
+const MAX_LABEL_LENGTH = 12;
 const LEADING_CONTEXT_LENGTH = 12;
 const TRAILING_CONTEXT_LENGTH = 160;
 
@@ -67,7 +69,10 @@ function createExcerpt(place, fields, words) {
     const line = text.replace(/\s+/g, ' ').trim();
     const [firstRange] = findMatchRanges(line, wordsMissingFromName);
     if (firstRange) {
-      return { label, segments: splitAtMatches(trimToMatch(line, firstRange[0]), words) };
+      return {
+        label: shortenText(label, MAX_LABEL_LENGTH),
+        segments: splitAtMatches(trimToMatch(line, firstRange[0]), words),
+      };
     }
   }
   return null;

@@ -6,7 +6,7 @@ import { DURATIONS_MS, createEntrance } from '../../design/motion';
 
 const ENTRANCE = createEntrance({ durationMs: DURATIONS_MS.slide, offsetY: 10 });
 
-/** The card above the tab bar. It shrinks to the space that the map's controls leave. */
+/** The card above the tab bar. It shrinks to the space below the chips. */
 export function MapCard({ style, ...cardProps }) {
   return (
     <Animated.View style={[styles.shrinkable, ENTRANCE]}>

@@ -159,8 +159,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   notice: { flex: 1, maxWidth: LAYOUT.dialogWidth, pointerEvents: 'none' },
+  // In a low window, a card covers the buttons rather than running under the tab bar.
   cardArea: {
-    flex: 1,
+    position: 'absolute',
+    top: LAYOUT.minTargetSize,
+    bottom: 0,
     alignSelf: 'center',
     justifyContent: 'flex-end',
     width: '100%',

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/primitives/Button';
 import { Text } from '../../components/primitives/Text';
@@ -9,22 +9,29 @@ import { MapCard } from './MapCard';
 export function NoPinsCard({ theme, onShowAll }) {
   return (
     <MapCard style={styles.card}>
-      <View style={styles.texts}>
+      <ScrollView contentContainerStyle={styles.texts}>
         <Text role="heading" variant="heading" numberOfLines={3}>
           {theme ? `No pinned places in ${theme.name}` : 'No pinned places yet'}
         </Text>
         <Text color="textSecondary">
           Press and hold the map to add a place there, or add a location to one you have saved.
         </Text>
-      </View>
+      </ScrollView>
       {theme ? (
-        <Button label="Show all" variant="outline" size="small" onPress={onShowAll} />
+        <Button
+          label="Show all"
+          variant="outline"
+          size="small"
+          onPress={onShowAll}
+          style={styles.button}
+        />
       ) : null}
     </MapCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'flex-start', gap: SPACING.lg },
-  texts: { alignSelf: 'stretch', gap: SPACING.xs },
+  card: { gap: SPACING.lg },
+  texts: { gap: SPACING.xs },
+  button: { alignSelf: 'flex-start' },
 });

@@ -5,6 +5,7 @@ import { ChipRow } from '../../components/primitives/ChipRow';
 import { LAYOUT } from '../../design/spacing';
 import { formatCount } from '../../domain/counts';
 import { hasLocation } from '../../domain/geo';
+import { shortenText } from '../../domain/shortenText';
 
 const ALL_THEMES = { id: null, name: 'All' };
 // A chip cuts its label at the end, where the count is.
@@ -21,12 +22,6 @@ function countPins(placesByThemeId) {
   return pinCountByThemeId.set(ALL_THEMES.id, totalCount);
 }
 
-function shortenName(name) {
-  const characters = [...name];
-  if (characters.length <= MAX_NAME_LENGTH) return name;
-  return `${characters.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…`;
-}
-
 /** `selectedThemeId` and the argument of `onSelect` are null for all themes. */
 export function ThemeChipRow({ themes, placesByThemeId, selectedThemeId, onSelect }) {
   const pinCountByThemeId = useMemo(() => countPins(placesByThemeId), [placesByThemeId]);
@@ -39,7 +34,7 @@ export function ThemeChipRow({ themes, placesByThemeId, selectedThemeId, onSelec
         return (
           <Chip
             key={id ?? 'all'}
-            label={`${shortenName(name)} · ${pinCount.toLocaleString('en')}`}
+            label={`${shortenText(name, MAX_NAME_LENGTH)} · ${pinCount.toLocaleString('en')}`}
             accessibilityLabel={`${name}, ${formatCount(pinCount, 'pinned place')}`}
             dotColor={color}
             isFloating

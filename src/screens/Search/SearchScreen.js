@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
@@ -15,6 +15,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFocusedCollection } from '../../hooks/useFocusedCollection';
 import { ResultList } from './ResultList';
 import { ResultSkeleton } from './ResultSkeleton';
+import { SearchHeader } from './SearchHeader';
 import { useSearchIndex } from './useSearchIndex';
 import { useSuggestedPlaces } from './useSuggestedPlaces';
 
@@ -46,12 +47,15 @@ export function SearchScreen({ navigation }) {
     if (query && !groups) return <ResultSkeleton />;
     if (query && groups.length === 0) {
       return (
-        <EmptyState
-          icon="search-outline"
-          title="No matches"
-          message={`Nothing in your places matches “${query}”.`}
-          secondaryAction={{ label: 'Clear search', onPress: () => setText('') }}
-        />
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <EmptyState
+            isInline
+            icon="search-outline"
+            title="No matches"
+            message={`Nothing in your places matches “${query}”.`}
+            secondaryAction={{ label: 'Clear search', onPress: () => setText('') }}
+          />
+        </ScrollView>
       );
     }
     return (
@@ -79,7 +83,7 @@ export function SearchScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Search" summary={formatCount(places.length, 'place')} />
+      <SearchHeader placeCount={places.length} />
       <ContentColumn style={styles.searchBar}>
         <SearchField
           label="Search your places"

@@ -50,6 +50,13 @@ test('labels a value with its field', () => {
   expect(formatExcerpt({ fieldValues }, 'cortado')).toBe('Order: [Cortado]');
 });
 
+test('shortens a long label, which would push the match out of view', () => {
+  const field = { ...ORDER_FIELD, label: 'What to order on a first visit' };
+  const place = { ...BLANK_PLACE, fieldValues: [{ fieldId: field.id, value: 'Cortado' }] };
+
+  expect(describeMatch(place, [field], 'cortado').excerpt.label).toBe('What to orde…');
+});
+
 test('excerpts the text with the word that the name lacks', () => {
   const properties = { address: 'Rua da Fábrica', notesMarkdown: 'Quiet' };
 
