@@ -8,7 +8,7 @@ export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 // XML 1.0 cannot hold these, not even as character references.
 const FORBIDDEN_CHARACTERS = /[\0-\x08\v\f\x0E-\x1F\uFFFE\uFFFF]/g;
 
-export function escapeXml(text) {
+function escapeXml(text) {
   return escapeHtml(text.replace(FORBIDDEN_CHARACTERS, ''));
 }
 
