@@ -37,8 +37,9 @@ export class Transaction {
     this.snapshot = snapshot;
     this.metadata = snapshot.metadata;
     this.changeTag = changeTag;
-    /** The time of this transaction, corrected by the server's clock. */
-    this.timestamp = new Date(nowMs + snapshot.metadata.serverClockOffsetMs).toISOString();
+    const { serverClockOffsetMs, syncCursorMs } = snapshot.metadata;
+    /** The server's time as estimated by this device, and never before the last one it has seen. */
+    this.timestamp = new Date(Math.max(nowMs + serverClockOffsetMs, syncCursorMs)).toISOString();
   }
 
   /** Returns the entry, which is empty if nothing is stored under `entryId`. */

@@ -88,7 +88,8 @@ export function createSession({ services, database, workIndex, onProgress }) {
   async function purgeInPasses() {
     do {
       if (!push.isIdle()) await scope.guard(new Promise((resolve) => (notifyPushIdle = resolve)));
-    } while (await purgeExpiredData(context));
+      // The cursor is the heartbeat's time, which a change of the device's clock cannot move.
+    } while (await purgeExpiredData(context, getMetadata().syncCursorMs));
   }
 
   // Edits go on syncing, and the next session repeats the purge.

@@ -77,7 +77,8 @@ export function createSyncEngine(services, database) {
     if (getMetadata().signedInUid === null) {
       // With sync on, the session purges instead, once it has the server's clock and changes.
       failure = null;
-      purgeExpiredData({ services, database, scope }).catch(handleFailure);
+      const nowMs = clock.now() + getMetadata().serverClockOffsetMs;
+      purgeExpiredData({ services, database, scope }, nowMs).catch(handleFailure);
     } else if (isOnline && !needsAccountChoice(getMetadata())) {
       session = createSession({ services, database, workIndex, onProgress: publishState });
       scope.onClose(session.close);

@@ -91,7 +91,7 @@ function purgePlaceEntry(transaction, placeId, criteria) {
   if (hasObsoleteKeptVersion(getEntry(), criteria)) transaction.replaceKeptVersions(placeId, []);
 
   for (const photo of listMislabelledPhotos(getEntry())) {
-    const unreferencedSince = photo.unreferencedSince ? null : transaction.timestamp;
+    const unreferencedSince = photo.unreferencedSince ? null : criteria.timestamp;
     transaction.putRecord('photo', { ...photo, unreferencedSince });
   }
   return listExpiredPlaceItems(getEntry(), criteria);
@@ -114,12 +114,12 @@ const PURGE_STEPS = [
   },
 ];
 
-function createCriteria({ services, database }) {
+function createCriteria(database, nowMs) {
   const snapshot = database.getSnapshot();
-  const { serverClockOffsetMs, syncedUid } = snapshot.metadata;
   const criteria = {
-    cutoff: new Date(services.clock.now() + serverClockOffsetMs - RETENTION_MS).toISOString(),
-    hasSynced: syncedUid !== null,
+    timestamp: new Date(nowMs).toISOString(),
+    cutoff: new Date(nowMs - RETENTION_MS).toISOString(),
+    hasSynced: snapshot.metadata.syncedUid !== null,
     isThemeInUse: (themeId) =>
       [...database.getSnapshot().placeEntries.values()].some(
         ({ place }) => place?.themeId === themeId,
@@ -132,9 +132,8 @@ function createCriteria({ services, database }) {
 }
 
 /** Resolves with whether it purged any record. */
-async function runPurgePass(context) {
-  const { services, database, scope } = context;
-  const criteria = createCriteria(context);
+async function runPurgePass({ services, database, scope }, nowMs) {
+  const criteria = createCriteria(database, nowMs);
   const scheduler = scope.createScheduler();
   let hasPurged = false;
 
@@ -160,13 +159,13 @@ async function runPurgePass(context) {
 }
 
 /**
- * Replaces what was deleted 30 days ago with stubs, and removes photo files that nothing refers
- * to. Resolves with whether it purged any record. On a device that has synced, the children of
- * such a record wait for a later call, after the cloud has acknowledged its stub.
+ * Replaces what was deleted 30 days before `nowMs` with stubs, and removes photo files that
+ * nothing refers to. Resolves with whether it purged any record. On a device that has synced, the
+ * children of such a record wait for a later call, after the cloud has acknowledged its stub.
  */
-export async function purgeExpiredData(context) {
+export async function purgeExpiredData(context, nowMs) {
   let hasPurged = false;
-  while (await runPurgePass(context)) hasPurged = true;
+  while (await runPurgePass(context, nowMs)) hasPurged = true;
   await removeOrphanedFiles(context);
   return hasPurged;
 }

@@ -3,7 +3,7 @@ import { deletePlaces } from '../../src/store/placeActions';
 import { restorePlaces, restoreTheme } from '../../src/store/restoreActions';
 import { deleteTheme, saveTheme } from '../../src/store/themeActions';
 import { addPlace, addTheme, getCollection, getPlace } from '../support/factories';
-import { UID, createSimulation } from '../support/sync/createSimulation';
+import { DAY_MS, UID, createSimulation } from '../support/sync/createSimulation';
 import {
   attachTestPhoto,
   editPlace,
@@ -186,6 +186,32 @@ describe('with sync on', () => {
     expect(getStoredText(tablet)).not.toMatch(/Fábrica|Flat white/);
     expect(simulation.server.getMedia(UID).size).toBe(0);
     expect(await listPhotoFiles(tablet)).toEqual([]);
+  });
+
+  test('a clock that jumps ahead during a session expires nothing', async () => {
+    await deletePlaces(phone, [place.id]);
+    await simulation.settle();
+    const { server, clock } = simulation;
+    const listRecords = server.listRecords;
+    // The pull comes after the heartbeat and before the purge.
+    jest.spyOn(server, 'listRecords').mockImplementation((...parameters) => {
+      phone.services.clock.now = () => clock.now() + 365 * DAY_MS;
+      return listRecords(...parameters);
+    });
+
+    await simulation.enterForeground(phone);
+
+    expect(getStoredText(phone)).toContain('Fábrica');
+  });
+
+  test('a deletion made after the clock was set back still has its 30 days', async () => {
+    await purgeAfterDays(phone, 60);
+    phone.services.clock.now = () => simulation.clock.now() - 365 * DAY_MS;
+    await deletePlaces(phone, [place.id]);
+
+    await purgeAfterDays(tablet, 29);
+
+    expect(getStoredText(tablet)).toContain('Fábrica');
   });
 
   test('values and photo stay until the cloud has accepted the stub', async () => {
