@@ -31,6 +31,17 @@ header h1.long { font-size: 22pt; }
 
 .cover { max-height: 306pt; margin-bottom: 22pt; border-radius: 12pt; }
 
+/* A snapshot is centred on the place, but does not always include the marker. */
+.map { position: relative; }
+.map::after {
+  content: '';
+  position: absolute;
+  inset: calc(50% - 5pt);
+  border: 1.5pt solid ${colors.markerBorder};
+  border-radius: 50%;
+  background: ${themeColor};
+}
+
 section { margin-bottom: 20pt; }
 section > h2 {
   display: flow-root;

@@ -29,7 +29,7 @@ ${renderRating(place.rating)}
 </header>`;
 }
 
-function renderImage(dataUri, description, className = '') {
+function renderImage(dataUri, description, className) {
   if (!dataUri) return '';
   return `<figure class="${className}"><img alt="${description}" src="${escapeHtml(dataUri)}"></figure>`;
 }
@@ -41,7 +41,7 @@ function renderSection(title, contentHtml, className = '') {
 
 function renderLocation(place, mapDataUri) {
   return [
-    renderImage(mapDataUri, 'Map'),
+    renderImage(mapDataUri, 'Map', 'map'),
     place.address ? `<p class="address" dir="auto">${escapeHtml(place.address)}</p>` : '',
     hasLocation(place) ? `<p class="label">${formatCoordinates(place)}</p>` : '',
   ].join('');
@@ -78,7 +78,7 @@ export function createPlaceHtml(
   // Without a photo, the map opens the page.
   const coverHtml = photoDataUri
     ? renderImage(photoDataUri, 'Photo', 'cover')
-    : renderImage(mapDataUri, 'Map', 'cover');
+    : renderImage(mapDataUri, 'Map', 'cover map');
 
   const bodyHtml = `${renderHeader(place, theme)}
 ${coverHtml}

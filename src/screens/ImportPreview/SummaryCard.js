@@ -17,7 +17,7 @@ const STAMP_SIZE = 72;
 
 // Shares of the window height, which keep the theme choice in view below the card.
 const PHOTO_HEIGHT_SHARE = 0.2;
-const GRADIENT_HEIGHT_SHARE = 0.14;
+const GRADIENT_HEIGHT_SHARE = 0.16;
 
 function describeValue({ label, value }, fields, languageTag) {
   const type = fields.find((field) => field.label === label)?.type;
@@ -48,7 +48,7 @@ export function SummaryCard({ receivedPlace, theme }) {
       />
       <View style={styles.body}>
         <StateIllustration icon="paper-plane-outline" size={STAMP_SIZE} style={styles.stamp} />
-        <Text role="heading" variant="title" numberOfLines={3} style={styles.name}>
+        <Text role="heading" variant="title" numberOfLines={3}>
           {place.name}
         </Text>
         <StarRating rating={place.rating} />
@@ -85,13 +85,12 @@ function createStyles(colors) {
     body: { gap: SPACING.sm, padding: SPACING.xl },
     stamp: {
       position: 'absolute',
-      top: -STAMP_SIZE / 2,
+      top: SPACING.md - STAMP_SIZE,
       right: SPACING.lg,
       borderRadius: RADII.full,
       backgroundColor: colors.surfaceRaised,
       transform: [{ rotate: '-8deg' }],
     },
-    name: { paddingRight: STAMP_SIZE },
     badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xxs },
   });
 }

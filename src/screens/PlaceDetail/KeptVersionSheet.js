@@ -42,6 +42,24 @@ export function KeptVersionSheet({ isOpen, place, onClose }) {
             ? 'Restoring your version replaces the current one on all your devices.'
             : 'Both versions are the same now.'}
         </Text>
+        {/* Above the comparison, which long notes can make many screens high. */}
+        <View style={styles.buttons}>
+          <Button
+            label="Restore my version"
+            size="small"
+            style={styles.button}
+            isLoading={runningTaskName === 'restore'}
+            onPress={() => runTask('restore', restoreVersion)}
+          />
+          <Button
+            label="Discard my version"
+            variant="outline"
+            size="small"
+            style={styles.button}
+            isLoading={runningTaskName === 'dismiss'}
+            onPress={() => runTask('dismiss', dismissVersion)}
+          />
+        </View>
         {differences.map(({ label, keptText, currentText }) => (
           <View key={label} style={styles.difference}>
             <Text role="heading" variant="subheading">
@@ -63,19 +81,6 @@ export function KeptVersionSheet({ isOpen, place, onClose }) {
             </View>
           </View>
         ))}
-        <View style={styles.buttons}>
-          <Button
-            label="Restore my version"
-            isLoading={runningTaskName === 'restore'}
-            onPress={() => runTask('restore', restoreVersion)}
-          />
-          <Button
-            label="Discard my version"
-            variant="outline"
-            isLoading={runningTaskName === 'dismiss'}
-            onPress={() => runTask('dismiss', dismissVersion)}
-          />
-        </View>
       </View>
     </BottomSheet>
   );
@@ -83,7 +88,7 @@ export function KeptVersionSheet({ isOpen, place, onClose }) {
 
 function createStyles(colors) {
   return StyleSheet.create({
-    content: { gap: SPACING.xxl, paddingTop: SPACING.xl },
+    content: { gap: SPACING.xl, paddingTop: SPACING.xl },
     difference: { gap: SPACING.sm },
     version: {
       gap: 2,
@@ -93,6 +98,7 @@ function createStyles(colors) {
       borderColor: colors.border,
     },
     keptVersion: { borderColor: colors.accentIcon, backgroundColor: colors.accentSubtle },
-    buttons: { gap: 10 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    button: { flexGrow: 1 },
   });
 }

@@ -10,10 +10,8 @@ import { PhotoViewer } from '../../components/overlays/PhotoViewer';
 import { Hero } from '../../components/places/Hero';
 import { Button } from '../../components/primitives/Button';
 import { ContentColumn } from '../../components/primitives/ContentColumn';
-import { Divider } from '../../components/primitives/Divider';
 import { Screen } from '../../components/primitives/Screen';
 import { Section } from '../../components/primitives/Section';
-import { Tile } from '../../components/primitives/Tile';
 import { LAYOUT, SPACING } from '../../design/spacing';
 import { hasLocation } from '../../domain/geo';
 import { LIMITS } from '../../domain/limits';
@@ -21,6 +19,7 @@ import { useHeroScroll } from '../../hooks/useHeroScroll';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { useCollection } from '../../store/AppContext';
 import { selectPlaceTheme } from '../../store/selectors';
+import { ActionTiles } from './ActionTiles';
 import { DetailsSection } from './DetailsSection';
 import { LocationSection } from './LocationSection';
 import { PinnedButton } from './PinnedButton';
@@ -82,12 +81,7 @@ export function PlaceDetail({ place, onDelete }) {
           <TitleBlock place={place} theme={theme} />
           <PlaceNotices place={place} onContinueEditing={actions.edit.onPress} />
           <RatingBand rating={place.rating} />
-          <View style={styles.tiles}>
-            <Tile {...actions.edit} />
-            <Tile {...actions.exportPdf} />
-            <Tile {...actions.send} />
-          </View>
-          <Divider />
+          <ActionTiles actions={[actions.edit, actions.exportPdf, actions.send]} />
           {place.notesMarkdown.trim() ? (
             <Section title="Notes">
               <NotesView markdown={place.notesMarkdown} />
@@ -151,11 +145,5 @@ export function PlaceDetail({ place, onDelete }) {
 
 const styles = StyleSheet.create({
   content: { marginTop: -LAYOUT.heroTitleOverlap },
-  tiles: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingVertical: 16,
-    paddingHorizontal: LAYOUT.gutter,
-  },
   footer: { alignItems: 'center', gap: SPACING.sm, padding: LAYOUT.gutter, paddingBottom: 0 },
 });

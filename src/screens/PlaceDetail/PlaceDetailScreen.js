@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { NavigationBar } from '../../components/navigation/NavigationBar';
 import { Screen } from '../../components/primitives/Screen';
+import { LIMITS } from '../../domain/limits';
 import { useDeletePlaces } from '../../hooks/useDeletePlaces';
 import { useCollection } from '../../store/AppContext';
 import { PlaceDetail } from './PlaceDetail';
@@ -30,7 +31,7 @@ export function PlaceDetailScreen({ route }) {
       <EmptyState
         icon="trash-outline"
         title="This place was deleted"
-        message="Deleted places stay in Settings, under Recently deleted, for 30 days."
+        message={`Deleted places stay in Settings, under Recently deleted, for ${LIMITS.retentionDays} days.`}
         action={{ label: 'Go back', onPress: goBack }}
       />
     </Screen>

@@ -47,6 +47,18 @@ describe('opening', () => {
     expect(await screen.findByRole('heading', { name: 'Fábrica' })).toBeOnTheScreen();
   });
 
+  test('a file picked with Import in Settings opens too', async () => {
+    const { services } = await renderApp(storedApp.services);
+    await services.documents.queueFiles([
+      { name: 'Fábrica.spot', content: await createSpotFile() },
+    ]);
+
+    await press('Settings', 'tab');
+    await press('Import');
+
+    expect(await screen.findByRole('heading', { name: 'Fábrica' })).toBeOnTheScreen();
+  });
+
   test('an open editor keeps its text through an import', async () => {
     await addPlace(storedApp, await addTheme(storedApp), { name: 'Lello' });
     await renderApp(storedApp.services);

@@ -3,6 +3,7 @@ import { AppError } from '../../../src/domain/AppError';
 import { saveDraft } from '../../../src/store/draftActions';
 import { deletePlaces, savePlace } from '../../../src/store/placeActions';
 import { selectPlaceTheme } from '../../../src/store/selectors';
+import { turnOnSync } from '../../../src/store/syncActions';
 import { deleteTheme } from '../../../src/store/themeActions';
 import {
   addPlace,
@@ -11,6 +12,7 @@ import {
   getCollection,
   getPlace,
 } from '../../support/factories';
+import { createFakeIdentity } from '../../support/fakes/createFakeIdentity';
 import { openPlace, openTheme } from '../../support/navigation';
 import { press, renderApp } from '../../support/renderApp';
 import { attachPhoto } from '../../support/sharing';
@@ -69,6 +71,12 @@ describe('content', () => {
     expect(screen.getByText('1 May 2026')).toBeOnTheScreen();
   });
 
+  test('shows no edit that is dated before the place was added', async () => {
+    await renderPlace({ createdAt: '2099-01-03T12:00:00.000Z' });
+
+    expect(screen.getByText('Added 3 Jan 2099')).toBeOnTheScreen();
+  });
+
   test('says so when the place is deleted elsewhere', async () => {
     const { app, place } = await renderPlace();
 
@@ -91,6 +99,16 @@ describe('photo', () => {
     await renderPlace({ photoId: storedApp.services.crypto.createUuid() });
 
     expect(screen.getByText('Photo not on this device yet')).toBeOnTheScreen();
+  });
+
+  test('has a badge after its upload has failed', async () => {
+    const { app, services } = await renderPlace({}, (place) => attachPhoto(storedApp, place));
+    jest.spyOn(services.mediaStore, 'put').mockRejectedValue(new Error('Upload failed'));
+    Object.assign(services.identity, createFakeIdentity('collector'));
+
+    await act(() => turnOnSync(app));
+
+    expect(await screen.findByText('Upload failed, will retry')).toBeOnTheScreen();
   });
 
   test('has no upload badge while sync is off', async () => {
