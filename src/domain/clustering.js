@@ -122,9 +122,16 @@ function mergeOverlappingCells(cells, worldSize) {
   return mergedCells;
 }
 
+function countByThemeId(places) {
+  const counts = new Map();
+  for (const { themeId } of places) counts.set(themeId, (counts.get(themeId) ?? 0) + 1);
+  return counts;
+}
+
 /**
  * Returns at most 150 clusters `{id, latitude, longitude, places}` for those of `places` that are
- * in or just around `region`. A cluster of one has the id and the position of its place.
+ * in or just around `region`. A cluster of one has the id and the position of its place, and a
+ * larger one has `placeCountByThemeId`.
  */
 export function clusterPlaces(places, region, viewport) {
   const grid = createGrid(region, viewport, places.length);
@@ -139,6 +146,7 @@ export function clusterPlaces(places, region, viewport) {
       latitude: cell.latitude,
       longitude: (cell.x - 0.5) * 360,
       places: cell.places,
+      placeCountByThemeId: countByThemeId(cell.places),
     };
   });
 }

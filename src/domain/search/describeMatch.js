@@ -1,9 +1,9 @@
-import { shortenText } from '../shortenText';
+import { truncateText } from '../truncateText';
 import { foldText, parseQuery } from './foldText';
 import { listSearchableTexts } from './searchableTexts';
 
 // An excerpt has one line, and its match has to stay visible on a narrow phone.
-const MAX_LABEL_LENGTH = 12;
+const MAX_LABEL_LENGTH = 13;
 const LEADING_CONTEXT_LENGTH = 12;
 const TRAILING_CONTEXT_LENGTH = 160;
 
@@ -70,7 +70,7 @@ function createExcerpt(place, fields, words) {
     const [firstRange] = findMatchRanges(line, wordsMissingFromName);
     if (firstRange) {
       return {
-        label: shortenText(label, MAX_LABEL_LENGTH),
+        label: truncateText(label, MAX_LABEL_LENGTH),
         segments: splitAtMatches(trimToMatch(line, firstRange[0]), words),
       };
     }

@@ -130,26 +130,32 @@ export function MapScreen({ navigation }) {
           selectedThemeId={theme?.id ?? null}
           onSelect={chooseTheme}
         />
-        <View style={styles.controls}>
-          <View style={styles.notice}>
-            {isOnline ? null : (
-              <Banner icon="cloud-offline-outline" message="Offline. The map may not load." />
-            )}
+        <View style={styles.body}>
+          <View style={styles.controls}>
+            <View style={styles.notice}>
+              {isOnline ? null : (
+                <Banner icon="cloud-offline-outline" message="Offline. The map may not load." />
+              )}
+            </View>
+            <MapButtons
+              hasPins={hasPins}
+              onLocate={(position) => camera.moveTo(getRegionAround(position))}
+              onFit={() => camera.fitPlaces(places)}
+            />
           </View>
-          <MapButtons
-            hasPins={hasPins}
-            onLocate={(position) => camera.moveTo(getRegionAround(position))}
-            onFit={() => camera.fitPlaces(places)}
-          />
+          <View style={styles.cardArea}>{renderCard()}</View>
         </View>
-        <View style={styles.cardArea}>{renderCard()}</View>
       </MapOverlay>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1, pointerEvents: 'box-none' },
+  // In a low window, a card covers these rather than running under the tab bar.
   controls: {
+    position: 'absolute',
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
@@ -159,11 +165,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   notice: { flex: 1, maxWidth: LAYOUT.dialogWidth, pointerEvents: 'none' },
-  // In a low window, a card covers the buttons rather than running under the tab bar.
   cardArea: {
-    position: 'absolute',
-    top: LAYOUT.minTargetSize,
-    bottom: 0,
+    flex: 1,
     alignSelf: 'center',
     justifyContent: 'flex-end',
     width: '100%',

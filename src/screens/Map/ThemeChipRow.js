@@ -5,7 +5,7 @@ import { ChipRow } from '../../components/primitives/ChipRow';
 import { LAYOUT } from '../../design/spacing';
 import { formatCount } from '../../domain/counts';
 import { hasLocation } from '../../domain/geo';
-import { shortenText } from '../../domain/shortenText';
+import { truncateText } from '../../domain/truncateText';
 
 const ALL_THEMES = { id: null, name: 'All' };
 // A chip cuts its label at the end, where the count is.
@@ -34,7 +34,7 @@ export function ThemeChipRow({ themes, placesByThemeId, selectedThemeId, onSelec
         return (
           <Chip
             key={id ?? 'all'}
-            label={`${shortenText(name, MAX_NAME_LENGTH)} · ${pinCount.toLocaleString('en')}`}
+            label={`${truncateText(name, MAX_NAME_LENGTH)} · ${pinCount.toLocaleString('en')}`}
             accessibilityLabel={`${name}, ${formatCount(pinCount, 'pinned place')}`}
             dotColor={color}
             isFloating

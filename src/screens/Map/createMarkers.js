@@ -20,19 +20,19 @@ function createPlaceMarker(collection, place, isSelected) {
 }
 
 /** Sorted, so that the ring of a cluster does not depend on the order of its places. */
-function countByColor(collection, places) {
+function countByColor(collection, placeCountByThemeId) {
   const countByThemeColor = new Map();
-  for (const place of places) {
-    const { color } = selectPlaceTheme(collection, place);
-    countByThemeColor.set(color, (countByThemeColor.get(color) ?? 0) + 1);
+  for (const [themeId, placeCount] of placeCountByThemeId) {
+    const { color } = selectPlaceTheme(collection, { themeId });
+    countByThemeColor.set(color, (countByThemeColor.get(color) ?? 0) + placeCount);
   }
   return [...countByThemeColor.keys()]
     .sort()
     .map((color) => ({ color, count: countByThemeColor.get(color) }));
 }
 
-function createClusterMarker(collection, { id, latitude, longitude, places }) {
-  const segments = countByColor(collection, places);
+function createClusterMarker(collection, { id, latitude, longitude, places, placeCountByThemeId }) {
+  const segments = countByColor(collection, placeCountByThemeId);
   return {
     id,
     latitude,
