@@ -22,7 +22,7 @@ export async function createBackupBytes(app) {
 }
 
 /** Puts `bytes` where a picked file would be, and returns its uri. */
-export async function writePickedFile({ services: { files } }, bytes) {
+async function writePickedFile({ services: { files } }, bytes) {
   const uri = files.getCacheUri('picked.zip');
   await files.writeBytes(uri, bytes);
   return uri;

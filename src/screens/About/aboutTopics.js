@@ -27,7 +27,7 @@ export function listAboutTopics(providerName) {
           icon: 'search-outline',
           title: 'Address search',
           caption:
-            'What you search for, the area around it and the pins that you look up go through Pinfolio’s server to a search service, without your identity.',
+            'What you search for, a nearby position and the pins that you drop go through Pinfolio’s server to a search service, which isn’t told who you are.',
         },
         {
           icon: 'map-outline',

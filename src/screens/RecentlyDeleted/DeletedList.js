@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToast } from '../../components/feedback/ToastContext';
 import { ContentColumn } from '../../components/primitives/ContentColumn';
+import { ListCell } from '../../components/primitives/ListCell';
 import { Text } from '../../components/primitives/Text';
 import { SPACING } from '../../design/spacing';
 import { LIMITS } from '../../domain/limits';
@@ -44,6 +45,7 @@ export function DeletedList({ items }) {
       data={rows}
       keyExtractor={(row) => row.id}
       getItemType={(row) => (row.place ? 'place' : 'theme')}
+      CellRendererComponent={ListCell}
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.huge }}
       ListHeaderComponent={
         <ContentColumn style={styles.header}>
@@ -65,5 +67,5 @@ export function DeletedList({ items }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.xl, paddingBottom: SPACING.xxs },
+  header: { paddingTop: SPACING.xl, paddingBottom: SPACING.md },
 });

@@ -45,7 +45,7 @@ export function DeletedRow({ row, isRestoring, onRestore, onToggle }) {
               <Text
                 variant="caption"
                 color={isExpandable ? 'accentText' : 'textSecondary'}
-                numberOfLines={2}
+                numberOfLines={isExpandable ? undefined : 1}
                 style={styles.caption}
               >
                 {caption}
@@ -88,7 +88,7 @@ export function DeletedRow({ row, isRestoring, onRestore, onToggle }) {
           <Button
             label="Restore"
             accessibilityLabel={`Restore ${name}`}
-            variant="outline"
+            variant={isNested ? 'text' : 'outline'}
             size="small"
             isLoading={isRestoring}
             onPress={onRestore}
@@ -101,7 +101,7 @@ export function DeletedRow({ row, isRestoring, onRestore, onToggle }) {
 }
 
 const styles = StyleSheet.create({
-  nested: { marginLeft: SPACING.xxl },
+  nested: { marginLeft: SPACING.xl },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   summary: {
     flex: 1,

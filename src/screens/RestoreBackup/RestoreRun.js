@@ -18,7 +18,7 @@ function describeResult({ themes, places }, damagedPhotoCount) {
   const photoCount = places.photoCount - damagedPhotoCount;
   return listChanges({ themes, places: { ...places, photoCount } })
     .map(({ countText, effect }) => `${countText} ${effect}`)
-    .join(', ');
+    .join('\n');
 }
 
 /** Restores `plan` while it is mounted, so any way of leaving the screen stops the restore. */

@@ -1,4 +1,5 @@
 import { Banner } from '../../components/feedback/Banner';
+import { Button } from '../../components/primitives/Button';
 import { formatNames } from '../../domain/formatNames';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useApp } from '../../store/AppContext';
@@ -14,11 +15,18 @@ export function RejectedRecords() {
   // A place and its values are several records with one name.
   const names = [...new Set(rejectedRecords.map(({ name }) => name))];
   return (
-    <Banner
-      tone="danger"
-      icon="alert-circle-outline"
-      message={`The cloud didn’t accept your changes to ${formatNames(names)}. They are saved on this device.`}
-      action={{ label: 'Retry', onPress: () => runTask('retry', () => retryRejectedRecords(app)) }}
-    />
+    <>
+      <Banner
+        tone="danger"
+        icon="alert-circle-outline"
+        message={`The cloud didn’t accept your changes to ${formatNames(names)}. They are saved on this device.`}
+      />
+      <Button
+        label="Retry"
+        variant="outline"
+        size="small"
+        onPress={() => runTask('retry', () => retryRejectedRecords(app))}
+      />
+    </>
   );
 }

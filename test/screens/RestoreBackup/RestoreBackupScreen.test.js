@@ -35,7 +35,7 @@ test('restores and sums up', async () => {
 
   await press('Restore');
 
-  expect(await screen.findByText('1 theme added, 1 place added, 1 photo added')).toBeOnTheScreen();
+  expect(await screen.findByText('1 theme added\n1 place added\n1 photo added')).toBeOnTheScreen();
   expect(getCollection(app).places).toHaveLength(1);
 });
 
