@@ -40,7 +40,13 @@ async function isHubRunning() {
 export async function ensureEmulators() {
   if (process.env.FIREBASE_EMULATOR_HUB) return;
   if (!(await isHubRunning())) {
-    const execArguments = ['emulators:exec', ...getEmulatorArguments(), quote(process.argv)];
+    const execArguments = [
+      'emulators:exec',
+      ...getEmulatorArguments(),
+      '--log-verbosity',
+      'QUIET',
+      quote(process.argv),
+    ];
     process.exit(runCommand('firebase', execArguments, { env: EMULATOR_ENVIRONMENT }));
   }
   // The variables that `emulators:exec` sets, which point the Admin SDK at the emulators.
