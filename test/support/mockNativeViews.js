@@ -3,8 +3,8 @@ import { Dimensions, ScrollView } from 'react-native';
 // Jest's default window is as wide as a tablet.
 Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
 
-// Reanimated follows a scroll offset through the native node, which the test renderer lacks.
-ScrollView.prototype.getScrollableNode = () => new EventTarget();
+// Animations follow a scroll offset through the native node, which the test renderer lacks.
+ScrollView.prototype.getScrollableNode = () => Object.assign(new EventTarget(), { _nativeTag: 1 });
 
 jest.mock(
   'react-native-safe-area-context',

@@ -8,6 +8,7 @@ import { NavigationBar } from '../../components/navigation/NavigationBar';
 import { PlaceRow } from '../../components/places/PlaceRow';
 import { ContentColumn } from '../../components/primitives/ContentColumn';
 import { FloatingAddButton } from '../../components/primitives/FloatingAddButton';
+import { ListCell } from '../../components/primitives/ListCell';
 import { useStyles } from '../../design/useStyles';
 import { EMPTY_FILTER } from '../../domain/placeFilter';
 import { listNewestPhotos } from '../../domain/placeSorting';
@@ -99,6 +100,7 @@ export function ThemePlaces({ theme, places }) {
         data={listedPlaces}
         keyExtractor={getPlaceId}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         // Otherwise a new sort order scrolls to wherever the first visible place has gone.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + LIST_END_PADDING }}

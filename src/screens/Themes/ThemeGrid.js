@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ContentColumn } from '../../components/primitives/ContentColumn';
+import { ListCell } from '../../components/primitives/ListCell';
 import { LAYOUT, SPACING } from '../../design/spacing';
 import { ThemeGridItem } from './ThemeGridItem';
 
@@ -36,6 +37,7 @@ export function ThemeGrid({ themes, onThemePress, onMorePress }) {
         numColumns={columnCount}
         keyExtractor={(theme) => theme.id}
         renderItem={renderItem}
+        CellRendererComponent={ListCell}
         contentContainerStyle={styles.content}
       />
     </ContentColumn>
