@@ -14,9 +14,9 @@ import {
   getSyncState,
   launchApp,
   readDocumentFile,
-  waitForState,
   waitForStatus,
 } from '../support/sync/devices';
+import { waitForState } from '../support/waitForState';
 
 let subject;
 

@@ -4,6 +4,7 @@ import { savePlace } from '../../../src/store/placeActions';
 import { TABLE_NAMES, listEntryItems } from '../../../src/storage/entries';
 import { toCloudRecord } from '../../../src/sync/documents';
 import { createJpegBytes } from '../fakes/createFakeImages';
+import { waitForState } from '../waitForState';
 
 const stopFunctionByApp = new Map();
 
@@ -16,19 +17,6 @@ export function stopApp(app) {
 
 export function stopAllApps() {
   [...stopFunctionByApp.keys()].forEach(stopApp);
-}
-
-/** Resolves once `predicate` holds for the state of the zustand `store`. */
-export function waitForState(store, predicate) {
-  return new Promise((resolve) => {
-    function checkState(state) {
-      if (!predicate(state)) return;
-      unsubscribe();
-      resolve(state);
-    }
-    const unsubscribe = store.subscribe(checkState);
-    checkState(store.getState());
-  });
 }
 
 export function waitForStatus(app, expectedStatus) {
