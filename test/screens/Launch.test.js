@@ -12,7 +12,7 @@ async function renderWithFailingReads() {
 
 test('a failed read shows an error instead of an empty collection', async () => {
   await renderWithFailingReads();
-  expect(screen.getByText(/couldn't be read/)).toBeOnTheScreen();
+  expect(screen.getByText(/couldn’t be read/)).toBeOnTheScreen();
   expect(screen.queryByText('Create your first theme')).toBeNull();
 });
 

@@ -60,7 +60,7 @@ describe('saving', () => {
     await renderEditor();
     app.services.keyValueStore.setWriteFailure(true);
     await press('Save place');
-    expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fábrica');
   });
 

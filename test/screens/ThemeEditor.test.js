@@ -88,7 +88,7 @@ test('a failed write keeps the form open with an error', async () => {
   app.services.keyValueStore.setWriteFailure(true);
   await enterText('Name', 'Coffee');
   await press('Save changes');
-  expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Coffee');
 });
 

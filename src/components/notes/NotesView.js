@@ -37,7 +37,7 @@ export function NotesView({ markdown }) {
     return (
       <Banner
         tone="danger"
-        message="Couldn't show the notes."
+        message="Couldn’t show the notes."
         action={{ label: 'Try again', onPress: () => setHasFailed(false) }}
       />
     );

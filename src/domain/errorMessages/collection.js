@@ -1,12 +1,12 @@
 import { LIMITS } from '../limits';
 
 export const COLLECTION_ERROR_MESSAGES = {
-  'storage/read-failed': "Your places couldn't be read. Nothing has been changed.",
+  'storage/read-failed': 'Your places couldn’t be read. Nothing has been changed.',
   'storage/newer-version':
     'Your places were saved by a newer version of Pinfolio. Update the app to open them.',
-  'storage/write-failed': "Couldn't save. Check that your device has free space, then try again.",
+  'storage/write-failed': 'Couldn’t save. Check that your device has free space, then try again.',
   'storage/value-too-large':
-    "Couldn't save, because the collection has grown too large. Shorten some notes, then try again.",
+    'Couldn’t save, because the collection has grown too large. Shorten some notes, then try again.',
   'collection/invalid-record': ({ reason }) => reason,
   'collection/place-limit': `Your collection can hold up to ${LIMITS.placeCount.toLocaleString('en')} places.`,
   'collection/theme-limit': `Your collection can hold up to ${LIMITS.themeCount} themes.`,

@@ -25,12 +25,12 @@ const NOTICES = {
   },
   shortLink: {
     icon: 'link-outline',
-    title: "Short links don't include the location",
+    title: 'Short links don’t include the location',
     caption: 'Open it in a browser and copy the full link, or search by name.',
   },
   unlocatedLink: {
     icon: 'link-outline',
-    title: "This link doesn't include the location",
+    title: 'This link doesn’t include the location',
     caption: 'Search by name or address instead.',
   },
 };

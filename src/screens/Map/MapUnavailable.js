@@ -13,8 +13,8 @@ export function MapUnavailable() {
       <ScreenHeader title="Map" />
       <EmptyState
         icon="map-outline"
-        title="The map isn't available"
-        message="This version of Pinfolio can't show maps. Your pins are saved, and each place still opens in your maps app."
+        title="The map isn’t available"
+        message="This version of Pinfolio can’t show maps. Your pins are saved, and each place still opens in your maps app."
         action={{ label: 'Search your places', onPress: () => navigation.navigate('Search') }}
       />
     </Screen>

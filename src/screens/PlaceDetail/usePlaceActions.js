@@ -16,7 +16,7 @@ export function usePlaceActions(place, mapRef) {
   const { runningTaskName, runTask } = useExclusiveTask();
 
   function reportMissingPhoto({ isPhotoMissing }) {
-    if (isPhotoMissing) toast.showInfo("The photo isn't on this device yet, so it was left out.");
+    if (isPhotoMissing) toast.showInfo('The photo isn’t on this device yet, so it was left out.');
   }
 
   async function exportPdf() {

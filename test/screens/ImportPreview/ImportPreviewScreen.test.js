@@ -172,7 +172,7 @@ describe('importing', () => {
 
     await press('Import');
 
-    expect(await screen.findByText(/Couldn't save/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(app.database.getSnapshot()).toBe(snapshot);
   });
 
@@ -180,7 +180,7 @@ describe('importing', () => {
     const { app, services } = await renderPreview(createSpotFile({}, await createJpegBytes()));
     services.keyValueStore.setWriteFailure(true);
     await press('Import');
-    await screen.findByText(/Couldn't save/);
+    await screen.findByText(/Couldn’t save/);
 
     services.keyValueStore.setWriteFailure(false);
     await importPlace();

@@ -189,7 +189,7 @@ describe('pasted text', () => {
   test('a short link is explained and not sent to the geocoder', async () => {
     await searchFor('https://maps.app.goo.gl/abc123');
 
-    expect(screen.getByText("Short links don't include the location")).toBeOnTheScreen();
+    expect(screen.getByText('Short links don’t include the location')).toBeOnTheScreen();
     expect(services.geocoder.searchAddress).not.toHaveBeenCalled();
   });
 
@@ -205,7 +205,7 @@ describe('pasted text', () => {
   test('a full link without a position is explained', async () => {
     await enterText(SEARCH_LABEL, 'https://maps.google.com/?cid=1234');
 
-    expect(screen.getByText("This link doesn't include the location")).toBeOnTheScreen();
+    expect(screen.getByText('This link doesn’t include the location')).toBeOnTheScreen();
   });
 });
 

@@ -280,7 +280,7 @@ describe('locating the device', () => {
 
     await press('Show my location');
 
-    expect(screen.getByText(/Couldn't find your location/)).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn’t find your location/)).toBeOnTheScreen();
   });
 });
 

@@ -177,7 +177,7 @@ describe('sharing', () => {
 
     await press('Export PDF');
 
-    expect(await screen.findByText("Couldn't create the PDF. Please try again.")).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t create the PDF. Please try again.')).toBeOnTheScreen();
   });
 
   test('sending without a photo that has not arrived says so', async () => {
@@ -246,7 +246,7 @@ describe('deleting', () => {
 
     await confirmDeletion();
 
-    expect(await screen.findByText(/Couldn't save/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Fábrica' })).toBeOnTheScreen();
   });
 });

@@ -58,7 +58,7 @@ test('names the provider of the device', async () => {
 test('offers no sign-in in a build without a cloud', async () => {
   await openSettings({ cloud: { isConfigured: false } });
 
-  expect(screen.getByText("Sync isn't available in this version of Pinfolio.")).toBeOnTheScreen();
+  expect(screen.getByText('Sync isn’t available in this version of Pinfolio.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Sign in/ })).toBeNull();
 });
 
@@ -87,7 +87,7 @@ test('explains a sign-in that fails', async () => {
 
   await press('Sign in with Apple');
 
-  expect(screen.getByText(/Can't reach the cloud/)).toBeOnTheScreen();
+  expect(screen.getByText(/Can’t reach the cloud/)).toBeOnTheScreen();
 });
 
 test('counts the changes that are uploading', async () => {
@@ -176,7 +176,7 @@ describe('deleting cloud data', () => {
 
     await press('Delete from the cloud');
 
-    expect(screen.getByText(/Can't reach the cloud/)).toBeOnTheScreen();
+    expect(screen.getByText(/Can’t reach the cloud/)).toBeOnTheScreen();
   });
 });
 
