@@ -4,9 +4,8 @@ import { listSearchableTexts } from './searchableTexts';
 const NO_ITEMS = [];
 
 function createEntry(place, fields) {
-  let otherText = '';
-  for (const { text } of listSearchableTexts(place, fields)) otherText += `${foldText(text)}\n`;
-  return { place, fields, name: foldText(place.name), otherText };
+  const otherTexts = listSearchableTexts(place, fields).map(({ text }) => text);
+  return { place, fields, name: foldText(place.name), otherText: foldText(otherTexts.join('\n')) };
 }
 
 function compareEntryNames(first, second) {

@@ -9,16 +9,12 @@ const TRAILING_CONTEXT_LENGTH = 160;
 
 /** Maps the range `[start, end)` of the folded text to whole characters of `text`. */
 function toSourceRange(text, [start, end]) {
-  const foldedLengthByCharacter = new Map();
   let foldedOffset = 0;
   let sourceStart = 0;
   let sourceEnd = 0;
 
   for (const character of text) {
-    if (!foldedLengthByCharacter.has(character)) {
-      foldedLengthByCharacter.set(character, foldText(character).length);
-    }
-    const foldedLength = foldedLengthByCharacter.get(character);
+    const foldedLength = foldText(character).length;
     if (foldedOffset >= end && foldedLength > 0) break;
     if (foldedOffset <= start) sourceStart = sourceEnd;
     foldedOffset += foldedLength;
