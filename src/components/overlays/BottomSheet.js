@@ -12,8 +12,9 @@ import { SheetPanel } from './SheetPanel';
  * A sheet whose height follows its content, or a centered dialog in a wide window. It can be
  * declared anywhere in a screen. The content scrolls, has the gutter, and mounts on each opening.
  * `onClose` asks the owner to clear `isOpen`; `isDismissible={false}` blocks that during a write.
+ * `footer` holds buttons that stay in view while the content scrolls.
  */
-export function BottomSheet({ isOpen, onClose, isDismissible = true, ...contentProps }) {
+export function BottomSheet({ isOpen, onClose, isDismissible = true, footer, ...contentProps }) {
   const isWideWindow = useIsWideWindow();
   // True from the end of the slide in to the end of the slide out.
   const [isPanelShown, setIsPanelShown] = useState(false);
@@ -52,17 +53,19 @@ export function BottomSheet({ isOpen, onClose, isDismissible = true, ...contentP
   if (!isOpen && !isClosing) return null;
 
   const content = <SheetContent isOpen={isOpen} {...contentProps} />;
+  const footerContent = footer ? <SheetContent isOpen={isOpen}>{footer}</SheetContent> : null;
 
   return (
     <OverlayWindow isClosing={isClosing} onRequestClose={requestClose}>
       <Backdrop isVisible={isOpen} onPress={requestClose} />
       {isWideWindow ? (
-        <DialogPanel>{content}</DialogPanel>
+        <DialogPanel footer={footerContent}>{content}</DialogPanel>
       ) : (
         <SheetPanel
           key={panelKey}
           isOpen={isOpen}
           isDismissible={isDismissible}
+          footer={footerContent}
           onShown={() => setIsPanelShown(isOpen)}
           onDraggedAway={handleDraggedAway}
         >

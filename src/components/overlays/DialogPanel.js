@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 
@@ -9,7 +9,7 @@ import { useStyles } from '../../design/useStyles';
 const ENTRANCE = createEntrance({ durationMs: DURATIONS_MS.fade });
 
 /** The centered panel of a BottomSheet in a wide window. */
-export function DialogPanel({ children }) {
+export function DialogPanel({ footer, children }) {
   const styles = useStyles(createStyles);
 
   return (
@@ -18,6 +18,7 @@ export function DialogPanel({ children }) {
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -36,5 +37,10 @@ function createStyles(colors) {
       backgroundColor: colors.surface,
     },
     content: { paddingVertical: SPACING.xxl },
+    footer: {
+      paddingVertical: SPACING.lg,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
+    },
   });
 }

@@ -1,5 +1,5 @@
 import GorhomBottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { Easing } from 'react-native-reanimated';
@@ -14,12 +14,16 @@ const OPEN_ANIMATION = { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing
 const CLOSE_ANIMATION = { duration: DURATIONS_MS.sheet, easing: Easing.in(Easing.cubic) };
 
 /** The draggable panel of a BottomSheet in a narrow window. It rests on the keyboard. */
-export function SheetPanel({ isOpen, isDismissible, onShown, onDraggedAway, children }) {
+export function SheetPanel({ isOpen, isDismissible, footer, onShown, onDraggedAway, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const sheetRef = useRef(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + 16;
+  // Above the keyboard there is too little room for a footer and the focused input.
+  const hasFooter = Boolean(footer) && keyboardHeight === 0;
   const maxHeight = Math.min(
     windowHeight * MAX_HEIGHT_RATIO,
     windowHeight - insets.top - keyboardHeight - SPACING.sm,
@@ -50,8 +54,24 @@ export function SheetPanel({ isOpen, isDismissible, onShown, onDraggedAway, chil
         onClose={onDraggedAway}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>{children}</View>
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: hasFooter ? footerHeight + SPACING.md : bottomPadding },
+            ]}
+          >
+            {children}
+          </View>
         </BottomSheetScrollView>
+        {/* The sheet takes its height from the scrolling content, so the footer overlaps that. */}
+        {hasFooter ? (
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+          >
+            {footer}
+          </View>
+        ) : null}
       </GorhomBottomSheet>
     </KeyboardStickyView>
   );
@@ -89,5 +109,11 @@ function createStyles(colors) {
       backgroundColor: colors.border,
     },
     content: { paddingTop: SPACING.sm },
+    footer: {
+      paddingTop: SPACING.md,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
   });
 }

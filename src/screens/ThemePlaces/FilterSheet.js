@@ -48,8 +48,19 @@ export function FilterSheet({ isOpen, places, fields, filter, onChange, onClose 
     );
   }
 
+  const footer = (
+    <View style={styles.buttons}>
+      <Button label="Reset" variant="outline" onPress={resetFilter} />
+      <Button
+        label={`Show ${formatCount(matchCount, 'place')}`}
+        onPress={onClose}
+        style={styles.showButton}
+      />
+    </View>
+  );
+
   return (
-    <BottomSheet isOpen={isOpen} title="Filter" onClose={onClose}>
+    <BottomSheet isOpen={isOpen} title="Filter" footer={footer} onClose={onClose}>
       <View style={styles.conditions}>
         <View>
           <FieldLabel label="Minimum rating" />
@@ -66,14 +77,6 @@ export function FilterSheet({ isOpen, places, fields, filter, onChange, onClose 
           value={hasNoLocation}
           onChange={(isOn) => onChange({ ...filter, hasNoLocation: isOn })}
         />
-        <View style={styles.buttons}>
-          <Button label="Reset" variant="outline" onPress={resetFilter} />
-          <Button
-            label={`Show ${formatCount(matchCount, 'place')}`}
-            onPress={onClose}
-            style={styles.showButton}
-          />
-        </View>
       </View>
     </BottomSheet>
   );
