@@ -6,6 +6,7 @@ import { haptics } from '../../src/services/haptics';
 import { lifecycle } from '../../src/services/lifecycle';
 import { links } from '../../src/services/links';
 import { getLocale } from '../../src/services/locale';
+import { PlainSignInButton } from '../../src/services/views/PlainSignInButton';
 import { TilelessMapView } from '../../src/services/views/TilelessMapView';
 import { createFiles } from './services/createFiles';
 import { createImages } from './services/createImages';
@@ -53,6 +54,12 @@ export async function createPreviewServices(conditions) {
     printer: createPrinter(files),
     sharing,
     splashScreen: { hide: async () => {} },
-    views: { hasMapTiles, MapView: hasMapTiles ? MapView : TilelessMapView, HtmlView, DatePicker },
+    views: {
+      hasMapTiles,
+      MapView: hasMapTiles ? MapView : TilelessMapView,
+      HtmlView,
+      DatePicker,
+      SignInButton: PlainSignInButton,
+    },
   };
 }

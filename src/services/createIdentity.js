@@ -1,10 +1,10 @@
+import { signInAsync } from 'expo-apple-authentication';
 import { Platform } from 'react-native';
 
 import { AppError } from '../domain/AppError';
 import { rethrowAs } from './rethrowAs';
 
 async function requestAppleIdToken(nonce) {
-  const { signInAsync } = await import('expo-apple-authentication');
   try {
     const { identityToken } = await signInAsync({ nonce, requestedScopes: [] });
     return { provider: 'apple', idToken: identityToken };

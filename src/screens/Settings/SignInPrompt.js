@@ -1,4 +1,3 @@
-import { Button } from '../../components/primitives/Button';
 import { Divider } from '../../components/primitives/Divider';
 import { Text } from '../../components/primitives/Text';
 import { getErrorMessage } from '../../domain/errorMessages';
@@ -6,11 +5,9 @@ import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useApp } from '../../store/AppContext';
 import { turnOnSync } from '../../store/syncActions';
 
-const PROVIDER_ICONS = { Apple: 'logo-apple', Google: 'logo-google' };
-
 export function SignInPrompt() {
   const app = useApp();
-  const { cloud, identity } = app.services;
+  const { cloud, identity, views } = app.services;
   const { runningTaskName, runTask } = useExclusiveTask();
 
   return (
@@ -22,11 +19,8 @@ export function SignInPrompt() {
           : getErrorMessage({ code: 'cloud/not-configured' })}
       </Text>
       {cloud.isConfigured ? (
-        <Button
-          label={`Sign in with ${identity.providerName}`}
-          accessibilityHint="Turns on sync"
-          icon={PROVIDER_ICONS[identity.providerName]}
-          variant="secondary"
+        <views.SignInButton
+          providerName={identity.providerName}
           isLoading={runningTaskName !== null}
           onPress={() => runTask('signIn', () => turnOnSync(app))}
         />

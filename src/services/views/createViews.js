@@ -1,10 +1,12 @@
 import { Platform } from 'react-native';
 
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { AppleSignInButton } from './AppleSignInButton';
 import { HtmlView } from './HtmlView';
 import { IosDatePicker } from './IosDatePicker';
-import { TilelessMapView } from './TilelessMapView';
 import { MapView } from './MapView';
+import { PlainSignInButton } from './PlainSignInButton';
+import { TilelessMapView } from './TilelessMapView';
 
 export function createViews({ hasGoogleMapsApiKey }) {
   const isIos = Platform.OS === 'ios';
@@ -16,5 +18,6 @@ export function createViews({ hasGoogleMapsApiKey }) {
     MapView: hasMapTiles ? MapView : TilelessMapView,
     HtmlView,
     DatePicker: isIos ? IosDatePicker : AndroidDatePicker,
+    SignInButton: isIos ? AppleSignInButton : PlainSignInButton,
   };
 }

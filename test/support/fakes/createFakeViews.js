@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { PlainSignInButton } from '../../../src/services/views/PlainSignInButton';
+
 /**
  * The native views as plain ones that keep their props, under the test ids `map-view`,
  * `map-marker-<id>`, `html-view` and `date-picker`:
@@ -48,5 +50,6 @@ export function createFakeViews({ hasMapTiles = true } = {}) {
     MapView,
     HtmlView: (props) => <View testID="html-view" {...props} />,
     DatePicker: (props) => <View testID="date-picker" {...props} />,
+    SignInButton: PlainSignInButton,
   };
 }
