@@ -1,4 +1,6 @@
+import * as Device from 'expo-device';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { AppError } from '../domain/AppError';
 import { rethrowAs } from './rethrowAs';
@@ -13,6 +15,13 @@ const ERROR_CODES_BY_ANDROID_CODE = {
 };
 
 const getPhotoUri = (result) => result?.assets?.[0].uri ?? null;
+
+// iOS ends the app when the picker finds no camera, and no installed module can ask for one. A Mac
+// or a simulator may have none. Android reports a missing camera as an error.
+function canTakePhoto() {
+  if (Platform.OS !== 'ios') return true;
+  return Device.isDevice && Device.deviceType !== Device.DeviceType.DESKTOP;
+}
 
 async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -40,4 +49,4 @@ function getPendingPhoto() {
   );
 }
 
-export const photoPicker = { takePhoto, choosePhoto, getPendingPhoto };
+export const photoPicker = { canTakePhoto, takePhoto, choosePhoto, getPendingPhoto };

@@ -194,6 +194,12 @@ describe('photo', () => {
     await press('Open settings');
     expect(links.openSystemSettings).toHaveBeenCalled();
   });
+
+  test('a device without a camera offers only the library', async () => {
+    await renderEditor({ photoPicker: { canTakePhoto: () => false } });
+    expect(screen.getByRole('button', { name: 'Choose photo' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+  });
 });
 
 test('the Preview tab renders the notes', async () => {

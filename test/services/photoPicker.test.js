@@ -1,7 +1,13 @@
+import * as Device from 'expo-device';
 import * as ImagePicker from 'expo-image-picker';
 
 import { photoPicker } from '../../src/services/photoPicker';
+import { describePlatform } from '../support/describePlatform';
 
+jest.mock('expo-device', () => ({
+  __esModule: true,
+  DeviceType: jest.requireActual('expo-device').DeviceType,
+}));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -60,4 +66,17 @@ test('has no pending photo after an ordinary launch', async () => {
   ImagePicker.getPendingResultAsync.mockResolvedValue(null);
 
   expect(await photoPicker.getPendingPhoto()).toBeNull();
+});
+
+describePlatform('ios', () => {
+  test.each([
+    ['an iPhone', true, { isDevice: true, deviceType: Device.DeviceType.PHONE }],
+    ['an iPad', true, { isDevice: true, deviceType: Device.DeviceType.TABLET }],
+    ['a Mac', false, { isDevice: true, deviceType: Device.DeviceType.DESKTOP }],
+    ['a simulator', false, { isDevice: false, deviceType: Device.DeviceType.PHONE }],
+  ])('on %s, canTakePhoto is %s', (_, expected, device) => {
+    Object.assign(jest.requireMock('expo-device'), device);
+
+    expect(photoPicker.canTakePhoto()).toBe(expected);
+  });
 });

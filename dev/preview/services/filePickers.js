@@ -29,6 +29,7 @@ export function createPhotoPicker(conditions) {
   }
 
   return {
+    canTakePhoto: () => true,
     takePhoto: () => pickImage('cameraDenied', 'device/camera-denied'),
     choosePhoto: () => pickImage('libraryDenied', 'device/library-denied'),
     getPendingPhoto: async () => null,

@@ -1,4 +1,4 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,24 +12,15 @@ import { useApp } from '../../store/AppContext';
 import { takePlacePhoto } from '../../store/cameraActions';
 import { addPhoto } from '../../store/photoActions';
 import { PhotoPreview } from './PhotoPreview';
+import { usePlaceEntry } from './usePlaceEntry';
 
 const PERMISSION_ERROR_CODES = ['device/camera-denied', 'device/library-denied'];
 
-// The collection only knows the photo that a saved place refers to.
-function useStoredPhoto(placeId, photoId) {
-  const { database } = useApp();
-  return useSyncExternalStore(database.subscribe, () =>
-    database
-      .getSnapshot()
-      .placeEntries.get(placeId)
-      ?.photos.find(({ id }) => id === photoId),
-  );
-}
-
 export function PhotoSection({ placeId, isProcessing, onProcessingChange, onBeforeCamera }) {
   const app = useApp();
+  const { photoPicker } = app.services;
   const { value: photoId, onChange: setPhotoId } = useController({ name: 'photoId' }).field;
-  const photo = useStoredPhoto(placeId, photoId);
+  const photo = usePlaceEntry(placeId, (entry) => entry?.photos.find(({ id }) => id === photoId));
   const [error, setError] = useState(null);
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
 
@@ -53,13 +44,17 @@ export function PhotoSection({ placeId, isProcessing, onProcessingChange, onBefo
   }
 
   const sources = [
-    { label: 'Take photo', icon: 'camera-outline', onPress: () => addPhotoFrom(openCamera) },
+    photoPicker.canTakePhoto() && {
+      label: 'Take photo',
+      icon: 'camera-outline',
+      onPress: () => addPhotoFrom(openCamera),
+    },
     {
       label: 'Choose photo',
       icon: 'images-outline',
-      onPress: () => addPhotoFrom(() => app.services.photoPicker.choosePhoto()),
+      onPress: () => addPhotoFrom(() => photoPicker.choosePhoto()),
     },
-  ];
+  ].filter(Boolean);
   const settingsAction = {
     label: 'Open settings',
     onPress: () => app.services.links.openSystemSettings(),

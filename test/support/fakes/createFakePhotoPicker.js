@@ -28,6 +28,7 @@ export function createFakePhotoPicker(files) {
       return pendingUris.at(-1);
     },
 
+    canTakePhoto: jest.fn(() => true),
     takePhoto: jest.fn(async () => queuedUris.shift() ?? null),
     choosePhoto: jest.fn(async () => queuedUris.shift() ?? null),
     getPendingPhoto: jest.fn(async () => pendingUris.shift() ?? null),
