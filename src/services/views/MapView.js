@@ -8,6 +8,17 @@ import { takeMapSnapshot } from './takeMapSnapshot';
 const ANIMATION_DURATION_MS = 350;
 // A marker press also reaches the map: at once, and on iOS again after the double-tap interval.
 const MARKER_PRESS_ECHO_MS = 500;
+// On iOS, holding a marker to drag it is also a long press on the map, half a second later.
+const MARKER_HOLD_ECHO_MS = 1000;
+
+const getMarkerKey = ({ id, appearanceKey }) => `${id}:${appearanceKey}`;
+
+// Android cannot move a mounted marker to another index: it stays on the map after its removal.
+function sortByKey(markers) {
+  return [...markers].sort((first, second) =>
+    getMarkerKey(first) < getMarkerKey(second) ? -1 : 1,
+  );
+}
 
 // MapKit raises an exception for a larger span, and Google's bounds wrap around at 360 degrees.
 function clampRegion(region) {
@@ -42,6 +53,7 @@ export function MapView({
   const mapRef = useRef(null);
   const pendingRegionRef = useRef(null);
   const markerPressTimeRef = useRef(-Infinity);
+  const markerTouchTimeRef = useRef(-Infinity);
   const [isReady, setIsReady] = useState(false);
 
   function animateToRegion(region) {
@@ -73,6 +85,16 @@ export function MapView({
     if (performance.now() - markerPressTimeRef.current > MARKER_PRESS_ECHO_MS) onPress?.();
   }
 
+  function handleMarkerTouch() {
+    markerTouchTimeRef.current = performance.now();
+  }
+
+  function handleLongPress({ nativeEvent }) {
+    if (performance.now() - markerTouchTimeRef.current > MARKER_HOLD_ECHO_MS) {
+      onLongPress?.(nativeEvent.coordinate);
+    }
+  }
+
   const isStatic = !interactive && !onPress && !markers.some((marker) => marker.draggable);
 
   return (
@@ -87,8 +109,7 @@ export function MapView({
         ref={mapRef}
         style={StyleSheet.absoluteFill}
         initialRegion={initialRegion && clampRegion(initialRegion)}
-        // Android crashes when the padding changes between the layout and the map being ready.
-        mapPadding={isReady ? padding : undefined}
+        mapPadding={padding}
         scrollEnabled={interactive}
         zoomEnabled={interactive}
         rotateEnabled={false}
@@ -99,13 +120,14 @@ export function MapView({
         moveOnMarkerPress={false}
         onMapReady={handleMapReady}
         onPress={handlePress}
-        onLongPress={({ nativeEvent }) => onLongPress?.(nativeEvent.coordinate)}
+        onLongPress={handleLongPress}
         onRegionChangeComplete={(region) => onRegionChangeComplete?.(region)}
       >
-        {markers.map((marker) => (
+        {sortByKey(markers).map((marker) => (
           <NativeMarker
-            key={`${marker.id}:${marker.appearanceKey}`}
+            key={getMarkerKey(marker)}
             marker={marker}
+            onTouchStart={handleMarkerTouch}
             onPress={handleMarkerPress}
             onDragEnd={onMarkerDragEnd}
           />

@@ -7,7 +7,7 @@ const BOTTOM_CENTER = { x: 0.5, y: 1 };
 const REDRAW_DURATION_MS = 500;
 
 /** One entry of MapView's `markers`. It draws `marker.element` once; remount it to redraw. */
-export function NativeMarker({ marker, onPress, onDragEnd }) {
+export function NativeMarker({ marker, onTouchStart, onPress, onDragEnd }) {
   const { id, latitude, longitude, anchor = BOTTOM_CENTER } = marker;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [tracksViewChanges, setTracksViewChanges] = useState(Platform.OS === 'android');
@@ -38,6 +38,7 @@ export function NativeMarker({ marker, onPress, onDragEnd }) {
         accessibilityRole="button"
         accessibilityLabel={marker.accessibilityLabel}
         onAccessibilityTap={() => onPress(id)}
+        onTouchStart={onTouchStart}
         onLayout={Platform.select({ ios: ({ nativeEvent }) => setSize(nativeEvent.layout) })}
       >
         {marker.element}
