@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { isModalSheet } from '../components/navigation/modalPresentation';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { BulkImportScreen } from '../screens/BulkImport/BulkImportScreen';
 import { ImportPreviewScreen } from '../screens/ImportPreview/ImportPreviewScreen';
@@ -15,6 +17,9 @@ import { useServices } from '../store/AppContext';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
+
+// iOS takes the root view out of the window below a full-screen modal, so its insets go stale.
+const renderWithOwnInsets = ({ children }) => <SafeAreaProvider>{children}</SafeAreaProvider>;
 
 export function RootStack() {
   const { incomingFiles } = useServices();
@@ -35,7 +40,7 @@ export function RootStack() {
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
 
-      <Stack.Group screenOptions={{ presentation: 'modal' }}>
+      <Stack.Group screenOptions={{ presentation: isModalSheet() ? 'modal' : 'fullScreenModal' }}>
         <Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
         <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
         <Stack.Screen
@@ -59,6 +64,7 @@ export function RootStack() {
         name="LocationPicker"
         component={LocationPickerScreen}
         options={{ presentation: 'fullScreenModal' }}
+        layout={renderWithOwnInsets}
       />
     </Stack.Navigator>
   );

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { useStyles } from '../../design/useStyles';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { LightStatusBar } from './LightStatusBar';
+import { isModalSheet, isStatusBarBlackAboveSheet } from './modalPresentation';
 
 const FADE_TRANSITION = createTransition('opacity', DURATIONS_MS.fade);
 
@@ -29,8 +30,8 @@ export function NavigationBar({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isModal = variant === 'modal';
-  // An iOS modal is a sheet that starts below the status bar.
-  const paddingTop = isModal && Platform.OS === 'ios' ? SPACING.xs : insets.top;
+  const paddingTop = isModal && isModalSheet() ? SPACING.xs : insets.top;
+  const isStatusBarLight = !isSolid || (isModal && isStatusBarBlackAboveSheet());
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
   const buttonVariant = isSolid ? 'outline' : 'overlay';
   // Equal side widths keep the title centered.
@@ -44,7 +45,7 @@ export function NavigationBar({
         !isSolid && styles.passThrough,
       ]}
     >
-      {isSolid ? null : <LightStatusBar />}
+      {isStatusBarLight ? <LightStatusBar /> : null}
       <Animated.View style={[styles.background, { opacity: isSolid ? 1 : 0 }, FADE_TRANSITION]} />
       <View style={[styles.row, styles.passThrough]}>
         <View style={[styles.side, { minWidth: sideWidth }]}>
