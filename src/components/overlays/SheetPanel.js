@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS } from '../../design/motion';
 import { RADII, SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const MAX_HEIGHT_RATIO = 0.9;
 const OPEN_ANIMATION = { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) };
@@ -20,6 +21,7 @@ export function SheetPanel({ isOpen, isDismissible, footer, onShown, onDraggedAw
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const sheetRef = useRef(null);
+  const { scrollProps, contentRef } = useFocusedInputScroll();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = insets.bottom + 16;
   // Above the keyboard there is too little room for a footer and the focused input.
@@ -53,8 +55,9 @@ export function SheetPanel({ isOpen, isDismissible, footer, onShown, onDraggedAw
         onChange={(index) => index === 0 && onShown()}
         onClose={onDraggedAway}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
           <View
+            ref={contentRef}
             style={[
               styles.content,
               { paddingBottom: hasFooter ? footerHeight + SPACING.md : bottomPadding },
