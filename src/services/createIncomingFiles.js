@@ -25,6 +25,7 @@ async function stageFile(url) {
 export function createIncomingFiles() {
   const listeners = new Set();
   const queuedFiles = [];
+  const receivedUrls = new Set();
 
   function deliverQueuedFiles() {
     if (listeners.size === 0) return;
@@ -33,18 +34,26 @@ export function createIncomingFiles() {
 
   async function receiveUrl(url) {
     if (!url?.startsWith(FILE_URL_PREFIX)) return;
+    receivedUrls.add(url);
     const uri = await stageFile(url);
     queuedFiles.push({ uri, name: Paths.basename(url) });
     deliverQueuedFiles();
   }
 
-  Linking.getInitialURL().then(receiveUrl);
+  async function receiveInitialUrl() {
+    const url = await Linking.getInitialURL();
+    if (!receivedUrls.has(url)) await receiveUrl(url);
+  }
+
+  receiveInitialUrl();
   Linking.addEventListener('url', ({ url }) => receiveUrl(url));
 
   return {
     subscribe(listener) {
       listeners.add(listener);
       deliverQueuedFiles();
+      // Android can start a new activity in the running process. Its URL comes with no event.
+      receiveInitialUrl();
       return () => listeners.delete(listener);
     },
     /** Deletes the app's own copy. A file anywhere else belongs to the user and stays. */

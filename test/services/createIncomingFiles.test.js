@@ -44,7 +44,10 @@ test('delivers the cold-start file only once', async () => {
   const incomingFiles = await launchApp(FILE_URL);
   incomingFiles.subscribe(() => {})();
 
-  expect(collectFiles(incomingFiles)).toEqual([]);
+  const receivedFiles = collectFiles(incomingFiles);
+  await setImmediate();
+
+  expect(receivedFiles).toEqual([]);
 });
 
 test('delivers a copy in the cache of a file that is opened while the app runs', async () => {
@@ -98,6 +101,16 @@ describePlatform('ios', () => {
 });
 
 describePlatform('android', () => {
+  test('delivers the file that starts a new activity in the running process', async () => {
+    const incomingFiles = await launchApp();
+    Linking.getInitialURL.mockResolvedValue(FILE_URL);
+
+    const receivedFiles = collectFiles(incomingFiles);
+    await setImmediate();
+
+    expect(receivedFiles).toMatchObject([{ name: 'Café.spot' }]);
+  });
+
   test("ignores file URLs, which could name the app's private files", async () => {
     expect(collectFiles(await launchApp(files.getDocumentUri('photos/a.jpg')))).toEqual([]);
   });
