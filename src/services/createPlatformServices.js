@@ -6,10 +6,11 @@ import { createDeviceServices } from './createDeviceServices';
 /** The `services` of a release build. Without a Firebase configuration the app stays local. */
 export function createPlatformServices() {
   const deviceServices = createDeviceServices();
+  const { files, locale } = deviceServices;
   const firebaseConfig = Constants.expoConfig.extra.firebaseConfig ?? null;
 
   return {
     ...deviceServices,
-    ...createCloudServices({ firebaseConfig, files: deviceServices.files }),
+    ...createCloudServices({ firebaseConfig, files, languageTag: locale.languageTag }),
   };
 }
