@@ -22,3 +22,8 @@ test('"Try again" opens the collection once it can be read', async () => {
   await press('Try again');
   expect(await screen.findByRole('button', { name: 'Cafés, 1 place' })).toBeOnTheScreen();
 });
+
+test('the splash screen does not cover a failed read', async () => {
+  const { services } = await renderWithFailingReads();
+  expect(services.splashScreen.hide).toHaveBeenCalled();
+});
