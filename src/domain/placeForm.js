@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { formatFieldInput, parseFieldInput } from './fieldInput';
 import { readFieldValue } from './fieldValues';
 import { placeSchema } from './schemas';
-import { appendLabelledValues, transferValues } from './valueTransfer';
+import { appendLabelledValues, listMissingValues, transferValues } from './valueTransfer';
 import { pickChanges } from './versions';
 
 // The place editor's form holds the editable properties of a place, `inputs` (by field id), and
@@ -49,9 +49,10 @@ export function getFormChanges(originalForm, form) {
     Object.assign(changes, { latitude, longitude, address });
   }
 
+  // In its new theme a place can have hidden values, which a blank input must replace.
+  const isMoved = 'themeId' in changes && originalForm.themeId !== null;
   const changedInputs = Object.entries(form.inputs).filter(
-    ([fieldId, input]) =>
-      'themeId' in changes || (input ?? '') !== (originalForm.inputs[fieldId] ?? ''),
+    ([fieldId, input]) => isMoved || (input ?? '') !== (originalForm.inputs[fieldId] ?? ''),
   );
   if (changedInputs.length > 0) changes.inputs = Object.fromEntries(changedInputs);
   if (form.carriedValues.length > 0) changes.carriedValues = form.carriedValues;
@@ -60,6 +61,31 @@ export function getFormChanges(originalForm, form) {
 
 export function applyFormChanges(form, changes) {
   return { ...form, ...changes, inputs: { ...form.inputs, ...changes.inputs } };
+}
+
+/** Returns the part of `changes` that would alter `form`. */
+export function getEffectiveChanges(form, changes) {
+  const { carriedValues, ...effectiveChanges } = getFormChanges(
+    form,
+    applyFormChanges(form, changes),
+  );
+  return effectiveChanges;
+}
+
+/**
+ * Moves the changes that `form` has against `previousStoredForm` on top of `storedForm`.
+ *
+ * @returns `form`, and `conflictingChanges`: what `storedForm` changed that `form` overrides.
+ */
+export function rebaseForm(form, previousStoredForm, storedForm) {
+  const ownChanges = getFormChanges(previousStoredForm, form);
+  // Inputs belong to the fields of one theme, and a move would hide them.
+  if (ownChanges.inputs) ownChanges.themeId = form.themeId;
+
+  const rebasedForm = applyFormChanges(storedForm, ownChanges);
+  const storedChanges = getFormChanges(previousStoredForm, storedForm);
+  rebasedForm.carriedValues = listMissingValues(rebasedForm.notesMarkdown, form.carriedValues);
+  return { form: rebasedForm, conflictingChanges: getEffectiveChanges(rebasedForm, storedChanges) };
 }
 
 /**
@@ -111,10 +137,10 @@ export function createPlaceFormSchema(fields, locale) {
 }
 
 /** Turns the changes of a valid form into the `changes` and `valueByFieldId` of `savePlace`. */
-export function createPlaceEdit(formChanges, { latestPlace, fields, locale }) {
+export function createPlaceEdit(formChanges, { storedForm, fields, locale }) {
   const { inputs = {}, carriedValues, ...changes } = formChanges;
   if (carriedValues) {
-    const notesMarkdown = changes.notesMarkdown ?? latestPlace?.notesMarkdown ?? '';
+    const notesMarkdown = changes.notesMarkdown ?? storedForm.notesMarkdown;
     changes.notesMarkdown = appendLabelledValues(notesMarkdown, carriedValues);
   }
   const values = fields

@@ -1,11 +1,23 @@
 import { convertFieldValue, formatPlainValue } from './fieldValues';
 import { LIMITS } from './limits';
 import { getNameKey } from './names';
+import { truncateText } from './truncateText';
+
+function formatLine({ label, value }) {
+  return `${label}: ${formatPlainValue(value)}`;
+}
+
+/** Leaves out the values whose line is in the notes already, as it is after an earlier move. */
+export function listMissingValues(notesMarkdown, labelledValues) {
+  return labelledValues.filter(
+    (item) => !`\n${notesMarkdown}\n`.includes(`\n${formatLine(item)}\n`),
+  );
+}
 
 /** Appends "Label: value" lines to `notesMarkdown` as a new paragraph. */
 export function appendLabelledValues(notesMarkdown, labelledValues) {
-  if (labelledValues.length === 0) return notesMarkdown;
-  const lines = labelledValues.map(({ label, value }) => `${label}: ${formatPlainValue(value)}`);
+  const lines = listMissingValues(notesMarkdown, labelledValues).map(formatLine);
+  if (lines.length === 0) return notesMarkdown;
   return [notesMarkdown.trimEnd(), lines.join('\n')].filter(Boolean).join('\n\n');
 }
 
@@ -39,6 +51,6 @@ export function transferValues(labelledValues, targetFields, notesMarkdown) {
     valueByFieldId,
     unmatchedValues,
     notesMarkdown: extendedNotes,
-    exceedsNotesLimit: extendedNotes.length > LIMITS.notesLength,
+    exceedsNotesLimit: truncateText(extendedNotes, LIMITS.notesLength) !== extendedNotes,
   };
 }

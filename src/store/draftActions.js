@@ -12,6 +12,9 @@ export function deleteDraft(transaction, placeId) {
   transaction.editRecord('draft', { id: placeId, deleted: true, photoId: null, formJson: '' });
 }
 
-export function discardDraft({ database }, placeId) {
-  return database.transact((transaction) => deleteDraft(transaction, placeId));
+/** Deletes the draft `id` unless another device has replaced its `formJson` in the meantime. */
+export function discardDraft({ database }, { id, formJson }) {
+  return database.transact((transaction) => {
+    if (transaction.getRecord('draft', { id })?.formJson === formJson) deleteDraft(transaction, id);
+  });
 }

@@ -52,3 +52,14 @@ test('notes that would pass their limit are reported', () => {
   const result = transferValues([{ label: 'Wi-Fi', value: true }], FIELDS, 'x'.repeat(19995));
   expect(result.exceedsNotesLimit).toBe(true);
 });
+
+test('a value that an earlier move has appended is not appended again', () => {
+  const notes = 'Quiet.\n\nWi-Fi: No';
+  expect(transferValues([{ label: 'Wi-Fi', value: false }], FIELDS, notes).notesMarkdown).toBe(
+    notes,
+  );
+});
+
+test('the limit of the notes counts an emoji as one character', () => {
+  expect(transferValues([], FIELDS, '😀'.repeat(15000)).exceedsNotesLimit).toBe(false);
+});

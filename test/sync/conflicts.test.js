@@ -193,7 +193,7 @@ describe('a draft', () => {
 
   test.each([
     ['saved', () => addPlace(tablet, theme, { id: draft.id })],
-    ['discarded', () => discardDraft(tablet, draft.id)],
+    ['discarded', () => discardDraft(tablet, draft)],
   ])('ends on both devices once it is %s on one', async (description, endDraft) => {
     await endDraft();
     await simulation.settle();

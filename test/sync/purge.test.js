@@ -118,7 +118,7 @@ describe('on a device that has never synced', () => {
     );
 
     test('that was discarded becomes a stub', async () => {
-      await discardDraft(phone, place.id);
+      await discardDraft(phone, { id: place.id, formJson: '{}' });
 
       await purgeAfterDays(phone, 30);
 

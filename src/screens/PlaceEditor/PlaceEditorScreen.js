@@ -11,6 +11,7 @@ import { FieldsSection } from './FieldsSection';
 import { LocationSection } from './LocationSection';
 import { NotesSection } from './NotesSection';
 import { PhotoSection } from './PhotoSection';
+import { RemoteEditBanner } from './RemoteEditBanner';
 import { usePlaceEditor } from './usePlaceEditor';
 
 /**
@@ -31,7 +32,7 @@ export function PlaceEditorScreen({ navigation, route }) {
     <Screen>
       <NavigationBar
         variant="modal"
-        title={editor.place ? 'Edit place' : 'New place'}
+        title={editor.isNewPlace ? 'New place' : 'Edit place'}
         onBack={navigation.goBack}
       />
       <FormProvider {...editor.form}>
@@ -50,13 +51,20 @@ export function PlaceEditorScreen({ navigation, route }) {
           <NotesSection />
           <FieldsSection />
         </FormScrollView>
+        <FormFooter
+          label="Save place"
+          error={editor.errorMessage}
+          isLoading={editor.isSaving || editor.isProcessingPhoto}
+          onPress={() => editor.submitForm(revealError)}
+        >
+          {editor.remoteChanges ? (
+            <RemoteEditBanner
+              changes={editor.remoteChanges}
+              onApplied={editor.clearRemoteChanges}
+            />
+          ) : null}
+        </FormFooter>
       </FormProvider>
-      <FormFooter
-        label="Save place"
-        error={editor.errorMessage}
-        isLoading={editor.isSaving || editor.isProcessingPhoto}
-        onPress={() => editor.submitForm(revealError)}
-      />
       <ConfirmDialog {...editor.discardDialogProps} />
     </Screen>
   );

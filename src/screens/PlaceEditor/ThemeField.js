@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { Banner } from '../../components/feedback/Banner';
 import { SelectField } from '../../components/forms/SelectField';
 import { AddTile } from '../../components/primitives/AddTile';
 import { NotesTransferBanner } from '../../components/themes/NotesTransferBanner';
@@ -11,6 +12,7 @@ import { ThemePickerSheet } from '../../components/themes/ThemePickerSheet';
 import { SPACING } from '../../design/spacing';
 import { NOTES_OVERFLOW_MESSAGE, changeFormTheme } from '../../domain/placeForm';
 import { useCollection, useServices } from '../../store/AppContext';
+import { UNSORTED_THEME } from '../../store/collectionViews';
 import { useFormTheme } from './useFormTheme';
 
 export function ThemeField({ place, createdThemeId }) {
@@ -62,6 +64,12 @@ export function ThemeField({ place, createdThemeId }) {
         isOpen={isPickerOpen}
         onPress={openPicker}
       />
+      {themeId && theme === UNSORTED_THEME ? (
+        <Banner
+          icon="albums-outline"
+          message="Its theme was deleted on another device. Choose a new one, or the place stays in Unsorted."
+        />
+      ) : null}
       <NotesTransferBanner labelledValues={carriedValues} />
       <ThemePickerSheet
         isOpen={isPickerOpen}

@@ -14,18 +14,24 @@ export function useDraftAutosave(form, { placeId, isChanged, toDraft }) {
   const app = useApp();
   const toast = useToast();
   const isStoppedRef = useRef(false);
-  // A draft that another device has started in the meantime is not this editor's to discard.
-  const ownsDraftRef = useRef(app.collectionStore.getState().draftById.has(placeId));
+  const ownFormJsonRef = useRef(app.collectionStore.getState().draftById.get(placeId)?.formJson);
 
   function storeDraft() {
-    ownsDraftRef.current = true;
-    return saveDraft(app, toDraft(form.getValues()));
+    const draft = toDraft(form.getValues());
+    ownFormJsonRef.current = draft.formJson;
+    return saveDraft(app, draft);
   }
 
-  const updateDraft = useEffectEvent(() => {
+  function discardOwnDraft() {
+    const formJson = ownFormJsonRef.current;
+    discardDraft(app, { id: placeId, formJson }).catch(toast.showError);
+  }
+
+  // Without new input nothing is stored, so a draft that another device has ended stays ended.
+  const updateDraft = useEffectEvent((hasNewInput) => {
     if (isStoppedRef.current) return;
-    if (isChanged(form.getValues())) storeDraft().catch(toast.showError);
-    else if (ownsDraftRef.current) discardDraft(app, placeId).catch(toast.showError);
+    if (!isChanged(form.getValues())) discardOwnDraft();
+    else if (hasNewInput) storeDraft().catch(toast.showError);
   });
 
   useEffect(() => {
@@ -33,10 +39,10 @@ export function useDraftAutosave(form, { placeId, isChanged, toDraft }) {
     let timer = null;
 
     function flushChanges() {
-      if (timer === null) return;
+      const hasNewInput = timer !== null;
       clock.clearTimeout(timer);
       timer = null;
-      updateDraft();
+      updateDraft(hasNewInput);
     }
 
     // The timer is not restarted, so steady typing is stored too.
@@ -46,7 +52,8 @@ export function useDraftAutosave(form, { placeId, isChanged, toDraft }) {
 
     const stopWatchingForm = form.subscribe({
       formState: { values: true },
-      callback: scheduleFlush,
+      // A reset, which has no `name`, brings changes that are stored already.
+      callback: ({ name }) => name && scheduleFlush(),
     });
     const stopWatchingLifecycle = lifecycle.subscribe((isForeground) => {
       if (!isForeground) flushChanges();
@@ -54,8 +61,7 @@ export function useDraftAutosave(form, { placeId, isChanged, toDraft }) {
     return () => {
       stopWatchingForm();
       stopWatchingLifecycle();
-      clock.clearTimeout(timer);
-      updateDraft();
+      flushChanges();
     };
   }, [app, form]);
 
@@ -63,5 +69,5 @@ export function useDraftAutosave(form, { placeId, isChanged, toDraft }) {
     isStoppedRef.current = true;
   }
 
-  return { storeDraft, stopAutosave };
+  return { storeDraft, discardOwnDraft, stopAutosave };
 }

@@ -9,11 +9,12 @@ import { createPlaceEdit, createPlaceFormSchema, getFormChanges } from '../../do
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useApp } from '../../store/AppContext';
-import { discardDraft } from '../../store/draftActions';
 import { savePlace } from '../../store/placeActions';
 import { selectFields } from '../../store/selectors';
-import { createEditorState, readStoredPlace } from './createEditorState';
+import { createEditorState } from './createEditorState';
 import { useDraftAutosave } from './useDraftAutosave';
+import { useRemoteChanges } from './useRemoteChanges';
+import { useStoredForm } from './useStoredForm';
 
 function showSavedPlace(navigation, placeId) {
   const previousRoute = navigation.getState().routes.at(-2);
@@ -25,14 +26,18 @@ function showSavedPlace(navigation, placeId) {
 
 export function usePlaceEditor(params) {
   const app = useApp();
-  const { locale } = app.services;
+  const { crypto, locale } = app.services;
   const navigation = useNavigation();
   const toast = useToast();
-  const [state] = useState(() => createEditorState(app, params));
-  const { placeId, place, storedForm, originalForm, defaultValues } = state;
+  const [placeId] = useState(() => params.placeId ?? crypto.createUuid());
+  const { place, storedForm } = useStoredForm(placeId);
+  const [{ isNewPlace, blankForm, defaultValues }] = useState(() =>
+    createEditorState(app, params, { place, storedForm }),
+  );
   const [isProcessingPhoto, setIsProcessingPhoto] = useState(false);
 
   const getFields = ({ themeId }) => selectFields(app.collectionStore.getState(), themeId);
+  const originalForm = place ? storedForm : blankForm;
   const isChanged = (values) => Object.keys(getFormChanges(originalForm, values)).length > 0;
 
   const form = useForm({
@@ -46,7 +51,8 @@ export function usePlaceEditor(params) {
     compute: isChanged,
   });
 
-  const { storeDraft, stopAutosave } = useDraftAutosave(form, {
+  const { remoteChanges, clearRemoteChanges } = useRemoteChanges(form, { placeId, storedForm });
+  const { storeDraft, discardOwnDraft, stopAutosave } = useDraftAutosave(form, {
     placeId,
     isChanged,
     toDraft: (values) =>
@@ -55,12 +61,12 @@ export function usePlaceEditor(params) {
 
   const { dialogProps, disableGuard } = useDiscardGuard(hasChanges || isProcessingPhoto, () => {
     stopAutosave();
-    discardDraft(app, placeId).catch(toast.showError);
+    discardOwnDraft();
   });
 
   const { runSave, isSaving, errorMessage } = useSaveAction(async (values) => {
     const edit = createPlaceEdit(getFormChanges(storedForm, values), {
-      latestPlace: readStoredPlace(app, placeId),
+      storedForm,
       fields: getFields(values),
       locale,
     });
@@ -78,6 +84,10 @@ export function usePlaceEditor(params) {
     form,
     placeId,
     place,
+    isNewPlace,
+    // The editor's own save also changes the stored place.
+    remoteChanges: isSaving ? null : remoteChanges,
+    clearRemoteChanges,
     isProcessingPhoto,
     setIsProcessingPhoto,
     storeDraft,
