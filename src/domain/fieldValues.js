@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compileSchema } from './compileSchema';
 import { LIMITS } from './limits';
 import { createTextSchema } from './textSchema';
 
@@ -9,7 +10,7 @@ const boundedTextSchema = createTextSchema(LIMITS.valueLength).min(1);
 /** What a field of each type can hold. A blank value is `null` for every type. */
 export const VALUE_SCHEMAS = {
   toggle: z.boolean(),
-  text: boundedTextSchema,
+  text: compileSchema(boundedTextSchema),
   number: z.number('Enter a number'),
   link: boundedTextSchema.regex(
     /^https?:\/\/[^\s/]\S*$/i,
@@ -24,8 +25,8 @@ export function isValidFieldValue(value, type) {
 
 /** Returns `value` as a field of `type` holds it, or null if that would lose or invent meaning. */
 export function convertFieldValue(value, type) {
-  if (isValidFieldValue(value, type)) return value;
   if (type === 'text' && typeof value === 'number') return String(value);
+  if (value === null || isValidFieldValue(value, type)) return value;
 
   const number = Number(value);
   const isExactNumber = Number.isFinite(number) && String(number) === value;
@@ -37,8 +38,10 @@ export function getFieldValueId(placeId, fieldId) {
 }
 
 export function findStoredValue(fieldValues, fieldId) {
-  const record = fieldValues.find((candidate) => candidate.fieldId === fieldId);
-  return record && !record.deleted ? record.value : null;
+  for (const record of fieldValues) {
+    if (record.fieldId === fieldId) return record.deleted ? null : record.value;
+  }
+  return null;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compileSchema } from './compileSchema';
 import { FIELD_TYPES, getFieldValueId } from './fieldValues';
 import { LIMITS } from './limits';
 import { getNameKey } from './names';
@@ -99,8 +100,8 @@ const draftSchema = z.object({
 export const RECORD_SCHEMAS = {
   theme: themeSchema,
   fieldDef: fieldDefSchema,
-  place: placeSchema,
-  fieldValue: fieldValueSchema,
+  place: compileSchema(placeSchema),
+  fieldValue: compileSchema(fieldValueSchema),
   photo: photoSchema,
   draft: draftSchema,
 };

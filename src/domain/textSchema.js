@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
+const ANY_SURROGATE = /[\ud800-\udfff]/;
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+
+// Matching by code unit is several times faster than by code point, and clears most text.
+function replaceLoneSurrogates(text) {
+  return ANY_SURROGATE.test(text) ? text.replace(LONE_SURROGATE, '\ufffd') : text;
+}
 
 /**
  * User text of at most `maxLength` characters. Half of an emoji cannot be encoded as UTF-8 and
@@ -9,5 +15,5 @@ const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 export function createTextSchema(maxLength, stringSchema = z.string()) {
   return stringSchema
     .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`)
-    .overwrite((text) => text.replace(LONE_SURROGATE, '\ufffd'));
+    .overwrite(replaceLoneSurrogates);
 }
