@@ -1,4 +1,5 @@
 import { AppError } from '../domain/AppError';
+import { createTaskScheduler } from '../domain/taskScheduler';
 import { TABLE_NAMES } from './entries';
 import { METADATA_KEY, decodeValue, encodeValue, findTableName, getShardKey } from './shards';
 import { Transaction } from './transaction';
@@ -90,8 +91,7 @@ export function createDatabase({ keyValueStore, clock, crypto }) {
     listeners.forEach((listener) => listener(snapshot, changedEntries));
   }
 
-  async function writeValues(dataByKey) {
-    const pairs = dataByKey.map(([key, data]) => [key, encodeValue(key, data)]);
+  async function writeValues(pairs) {
     try {
       await keyValueStore.multiSet(pairs);
     } catch (cause) {
@@ -99,6 +99,18 @@ export function createDatabase({ keyValueStore, clock, crypto }) {
         cause,
       });
     }
+  }
+
+  function writeMetadata(metadata) {
+    return writeValues([[METADATA_KEY, encodeValue(METADATA_KEY, metadata)]]);
+  }
+
+  async function writeShards(changedShards, scheduler) {
+    const pairs = [];
+    await scheduler.forEach(changedShards, ([key, entries]) => {
+      pairs.push([key, encodeValue(key, entries)]);
+    });
+    await writeValues(pairs);
   }
 
   async function loadSnapshot() {
@@ -114,20 +126,20 @@ export function createDatabase({ keyValueStore, clock, crypto }) {
     let { metadata } = stored.snapshot;
     if (!metadata.deviceId) {
       metadata = { ...metadata, deviceId: crypto.createUuid() };
-      await writeValues([[METADATA_KEY, metadata]]);
+      await writeMetadata(metadata);
     }
     entriesByShardKey = stored.entriesByShardKey;
     publishSnapshot({ themeEntries, placeEntries, metadata }, { themeEntries, placeEntries });
   }
 
-  async function commitTransaction(transaction) {
+  async function commitTransaction(transaction, scheduler) {
     const changedShards = buildChangedShards(entriesByShardKey, transaction.changedEntries);
     const hasNewMetadata = transaction.metadata !== snapshot.metadata;
     if (changedShards.size === 0 && !hasNewMetadata) return;
 
-    if (changedShards.size > 0) await writeValues([...changedShards]);
+    if (changedShards.size > 0) await writeShards(changedShards, scheduler);
     // Metadata goes last, so that a sync cursor never runs ahead of its records.
-    if (hasNewMetadata) await writeValues([[METADATA_KEY, transaction.metadata]]);
+    if (hasNewMetadata) await writeMetadata(transaction.metadata);
 
     changedShards.forEach((entries, key) => entriesByShardKey.set(key, entries));
     publishSnapshot(buildSnapshot(transaction), transaction.changedEntries);
@@ -139,8 +151,9 @@ export function createDatabase({ keyValueStore, clock, crypto }) {
       nowMs: clock.now(),
       changeTag: crypto.createUuid(),
     });
-    const result = applyChanges(transaction);
-    await commitTransaction(transaction);
+    const scheduler = createTaskScheduler(clock);
+    const result = await applyChanges(transaction, scheduler);
+    await commitTransaction(transaction, scheduler);
     return result;
   }
 
@@ -152,9 +165,10 @@ export function createDatabase({ keyValueStore, clock, crypto }) {
     getSnapshot: () => snapshot,
 
     /**
-     * Calls the synchronous `applyChanges(transaction)` after all earlier writes, stores what it
-     * changed and resolves with its result. If it throws, nothing is stored. Changes to one entry
-     * are atomic. Changes to several are not on iOS, so they must be safe to repeat.
+     * Calls `applyChanges(transaction, scheduler)` after all earlier writes, stores what it changed
+     * and resolves with its result. If it throws, nothing is stored. Later writes wait for it, so
+     * it awaits nothing but `scheduler`, which spreads a bulk change over several tasks. Changes to
+     * one entry are atomic. Changes to several are not on iOS, so they must be safe to repeat.
      */
     transact: (applyChanges) => enqueueTask(() => runTransaction(applyChanges)),
 

@@ -118,16 +118,17 @@ export class Transaction {
    * bytes are still in the cloud, or on this device).
    */
   updateSyncRecord(entity, key, changes) {
-    const entry = replaceSyncRecord(this.getEntryOf(entity, key), {
+    const entry = this.getEntryOf(entity, key);
+    const syncRecord = {
       recordId: key.id,
       entity,
       changeTag: null,
       dirty: false,
       lastSyncedAt: null,
-      ...this.getSyncRecord(entity, key),
+      ...findSyncRecord(entry, entity, key.id),
       ...changes,
-    });
-    this.changedEntries[getTableName(entity)].set(entry.id, entry);
+    };
+    this.changedEntries[getTableName(entity)].set(entry.id, replaceSyncRecord(entry, syncRecord));
   }
 
   /** Shows `keptVersion` ahead of the versions that are kept already. */

@@ -1,4 +1,3 @@
-import { shallow } from 'zustand/shallow';
 import { isLive } from '../domain/versions';
 
 /** Holds the places whose theme was deleted on another device. It is never stored. */
@@ -33,15 +32,21 @@ export function getLiveFields(themeEntry) {
   return themeEntry.fieldDefs.filter(isLive).sort(compareSortOrder);
 }
 
+// With the spread first, an interpreter can give every view its own hidden class.
 export function createPlaceView({ place, fieldValues, photos, keptVersion }) {
   const photo = place.photoId && photos.find(({ id, deleted }) => id === place.photoId && !deleted);
-  return { ...place, fieldValues, photo: photo ?? null, keptVersion };
+  return { fieldValues, photo: photo ?? null, keptVersion, ...place };
 }
 
 // Views keep their identity while their content is unchanged, so that a draft or a sync
 // acknowledgement re-renders nothing, and an edit re-renders one row.
 function reuseIfEqual(previousValue, value) {
-  return previousValue && shallow(previousValue, value) ? previousValue : value;
+  if (!previousValue) return value;
+  const keys = Object.keys(value);
+  const isEqual =
+    keys.every((key) => value[key] === previousValue[key]) &&
+    keys.length === Object.keys(previousValue).length;
+  return isEqual ? previousValue : value;
 }
 
 /** Applies `createView` to the changed entries. Returns `viewById` itself if no view changed. */
@@ -60,20 +65,18 @@ function updateViews(viewById, changedEntryById, createView) {
 }
 
 function groupPlacesByTheme(places, themeById, previousGroups) {
-  const groups = new Map();
-  for (const place of places) {
-    const themeId = themeById.has(place.themeId) ? place.themeId : UNSORTED_THEME.id;
-    const group = groups.get(themeId);
-    if (group) group.push(place);
-    else groups.set(themeId, [place]);
-  }
+  const unsortedPlaces = [];
+  const groups = new Map([...themeById.keys()].map((themeId) => [themeId, []]));
+  groups.set(UNSORTED_THEME.id, unsortedPlaces);
+  for (const place of places) (groups.get(place.themeId) ?? unsortedPlaces).push(place);
 
   groups.forEach((group, themeId) => {
     const previousGroup = previousGroups.get(themeId);
     const isUnchanged =
       previousGroup?.length === group.length &&
       group.every((place, index) => place === previousGroup[index]);
-    if (isUnchanged) groups.set(themeId, previousGroup);
+    if (group.length === 0) groups.delete(themeId);
+    else if (isUnchanged) groups.set(themeId, previousGroup);
   });
   return groups;
 }

@@ -9,8 +9,8 @@ import { assertPlaceCapacity, deletePlaces } from './placeActions';
 import { selectThemePlaces } from './selectors';
 import { assertThemeCapacity } from './themeActions';
 
-// Small enough that building and serializing one chunk stays within a few frames.
-const PLACES_PER_CHUNK = 100;
+// Each chunk is one step of the progress bar, and one update of the screens.
+const PLACES_PER_CHUNK = 500;
 
 async function readBoundedBytes(files, uri) {
   const size = await files.getSize(uri);
@@ -45,6 +45,18 @@ export async function planImport(app, files, { signal } = {}) {
   return plan;
 }
 
+/** Resolves with the ids of those of `plannedPlaces` that it added. */
+function storePlaces(app, plannedPlaces) {
+  return app.database.transact(async (transaction, scheduler) => {
+    const addedPlaceIds = [];
+    await scheduler.forEach(plannedPlaces, (place) => {
+      if (writeImportedPlace(transaction, place)) addedPlaceIds.push(place.id);
+    });
+    assertPlaceCapacity(app, addedPlaceIds.length);
+    return addedPlaceIds;
+  });
+}
+
 /**
  * Stores `plannedThemes`, a selection of a plan's `themes`. Repeating it after a failure stores
  * the rest. `onProgress(addedPlaceIds, storedFraction)` follows each stored chunk, so the caller
@@ -59,15 +71,8 @@ export async function storeImport(app, plannedThemes, { signal, onProgress } = {
   const chunks = chunkByShard(places, ({ id }) => id, PLACES_PER_CHUNK);
   for (const [index, chunk] of chunks.entries()) {
     await scheduler.yieldIfDue();
-    const addedPlaces = await database.transact((transaction) => {
-      const written = chunk.filter((place) => writeImportedPlace(transaction, place));
-      assertPlaceCapacity(app, written.length);
-      return written;
-    });
-    onProgress?.(
-      addedPlaces.map(({ id }) => id),
-      (index + 1) / chunks.length,
-    );
+    const addedPlaceIds = await storePlaces(app, chunk);
+    onProgress?.(addedPlaceIds, (index + 1) / chunks.length);
   }
 }
 
@@ -90,11 +95,7 @@ function deleteUnusedThemesAndFields(transaction, collection, plannedThemes) {
 
 /** Removes what `storeImport` added. The same files can then be imported again. */
 export async function undoImport(app, plannedThemes, addedPlaceIds) {
-  const scheduler = createTaskScheduler(app.services.clock);
-  for (const placeIds of chunkByShard(addedPlaceIds, (id) => id, PLACES_PER_CHUNK)) {
-    await scheduler.yieldIfDue();
-    await deletePlaces(app, placeIds, 'importUndo');
-  }
+  await deletePlaces(app, addedPlaceIds, 'importUndo');
   await app.database.transact((transaction) =>
     deleteUnusedThemesAndFields(transaction, app.collectionStore.getState(), plannedThemes),
   );

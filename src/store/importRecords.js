@@ -1,15 +1,9 @@
 import { AppError } from '../domain/AppError';
 import { getFieldValueId } from '../domain/fieldValues';
-import { canImportOver } from '../domain/importRules';
-import { fieldDefSchema, placeSchema, themeSchema } from '../domain/schemas';
+import { IMPORTED_UPDATED_AT, canImportOver } from '../domain/importRules';
+import { RECORD_SCHEMAS, fieldDefSchema, themeSchema } from '../domain/schemas';
 import { isLive } from '../domain/versions';
 import { writePlace } from './placeActions';
-
-/**
- * Imported records have derived ids, so a device that has not synced yet can create a record that
- * the cloud already holds. With this `updatedAt`, every edit and deletion wins over that copy.
- */
-const IMPORTED_UPDATED_AT = '2000-01-01T00:00:00.000Z';
 
 function createRecord({ changeTag }, content) {
   return Object.assign(content, { updatedAt: IMPORTED_UPDATED_AT, changeTag, deleted: false });
@@ -44,7 +38,7 @@ export function writeImportedPlace(transaction, { id, savedAt, content, valueByF
   if (!canImportOver(storedPlace)) return false;
 
   const createdAt = savedAt ?? transaction.timestamp;
-  const changes = { ...content, photoId: null, importedFrom: true, createdAt };
+  const changes = { photoId: null, importedFrom: true, createdAt, ...content };
   if (storedPlace) {
     // This has to outrank the tombstone, and must not bring back the values from before it.
     const liveValues = fieldValues.filter(isLive);
@@ -54,12 +48,12 @@ export function writeImportedPlace(transaction, { id, savedAt, content, valueByF
   }
 
   const place = createRecord(transaction, {
-    ...changes,
     id,
     deletionCause: null,
     versionVector: {},
+    ...changes,
   });
-  insertRecordIfAbsent(transaction, 'place', placeSchema.parse(place));
+  insertRecordIfAbsent(transaction, 'place', RECORD_SCHEMAS.place.parse(place));
   // The plan has validated each value against its field's type.
   for (const [fieldId, value] of Object.entries(valueByFieldId)) {
     const fieldValue = { id: getFieldValueId(id, fieldId), placeId: id, fieldId, value };

@@ -27,25 +27,29 @@ function movePlace(transaction, collection, place, targetTheme) {
  * Resolves with the moves, which `undoMoves` takes.
  */
 export function movePlaces({ database, collectionStore }, placeIds, targetThemeId) {
-  return database.transact((transaction) => {
+  return database.transact(async (transaction, scheduler) => {
     const collection = collectionStore.getState();
     const targetTheme = collection.themeById.get(targetThemeId);
     if (!targetTheme) {
       throw new AppError('collection/theme-missing', `targetThemeId ${targetThemeId} is not live`);
     }
-    return placeIds
-      .map((id) => collection.placeById.get(id))
-      .filter((place) => place && place.themeId !== targetThemeId)
-      .map((place) => movePlace(transaction, collection, place, targetTheme));
+
+    const moves = [];
+    await scheduler.forEach(placeIds, (id) => {
+      const place = collection.placeById.get(id);
+      if (!place || place.themeId === targetThemeId) return;
+      moves.push(movePlace(transaction, collection, place, targetTheme));
+    });
+    return moves;
   });
 }
 
 /** Moves the places back. Notes that were edited since the move keep that edit. */
 export function undoMoves({ database }, moves) {
-  return database.transact((transaction) => {
-    for (const { placeBefore, changes } of moves) {
+  return database.transact((transaction, scheduler) =>
+    scheduler.forEach(moves, ({ placeBefore, changes }) => {
       const place = transaction.getRecord('place', placeBefore);
-      if (!isLive(place) || place.themeId !== changes.themeId) continue;
+      if (!isLive(place) || place.themeId !== changes.themeId) return;
 
       const { notesMarkdown } = place.notesMarkdown === changes.notesMarkdown ? placeBefore : place;
       transaction.editRecord('place', {
@@ -53,6 +57,6 @@ export function undoMoves({ database }, moves) {
         themeId: placeBefore.themeId,
         notesMarkdown,
       });
-    }
-  });
+    }),
+  );
 }

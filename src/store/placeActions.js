@@ -60,11 +60,11 @@ export function savePlace(app, { id, changes, valueByFieldId }) {
 
 /** Values and photos stay as they are, so that a restore or a later edit brings them back. */
 export function deletePlaces({ database }, placeIds, deletionCause = 'user') {
-  return database.transact((transaction) => {
-    for (const id of placeIds) {
-      if (!isLive(transaction.getRecord('place', { id }))) continue;
+  return database.transact((transaction, scheduler) =>
+    scheduler.forEach(placeIds, (id) => {
+      if (!isLive(transaction.getRecord('place', { id }))) return;
       transaction.editRecord('place', { id, deleted: true, deletionCause });
       deleteDraft(transaction, id);
-    }
-  });
+    }),
+  );
 }

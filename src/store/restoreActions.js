@@ -5,7 +5,7 @@ export function isRestorable(record) {
   return Boolean(record?.deleted) && !record.purged;
 }
 
-function restoreRecords(app, transaction, { themeIds, placeIds }) {
+function restoreRecords(app, transaction, scheduler, { themeIds, placeIds }) {
   const places = placeIds.map((id) => transaction.getRecord('place', { id })).filter(isRestorable);
   const themes = [...new Set([...themeIds, ...places.map(({ themeId }) => themeId)])]
     .map((id) => transaction.getRecord('theme', { id }))
@@ -14,24 +14,24 @@ function restoreRecords(app, transaction, { themeIds, placeIds }) {
   assertThemeCapacity(app, themes.length);
   assertPlaceCapacity(app, places.length);
   for (const { id } of themes) transaction.editRecord('theme', { id, deleted: false });
-  for (const { id } of places) {
+  return scheduler.forEach(places, ({ id }) => {
     transaction.editRecord('place', { id, deleted: false, deletionCause: null });
-  }
+  });
 }
 
 /** Restores deleted places, and their themes if those are deleted too. */
 export function restorePlaces(app, placeIds) {
-  return app.database.transact((transaction) =>
-    restoreRecords(app, transaction, { themeIds: [], placeIds }),
+  return app.database.transact((transaction, scheduler) =>
+    restoreRecords(app, transaction, scheduler, { themeIds: [], placeIds }),
   );
 }
 
 /** Restores a deleted theme with the places that were deleted along with it. */
 export function restoreTheme(app, themeId) {
-  return app.database.transact((transaction) => {
+  return app.database.transact((transaction, scheduler) => {
     const placeIds = [...transaction.snapshot.placeEntries.values()]
       .filter(({ place }) => place?.themeId === themeId && place.deletionCause === 'theme')
       .map(({ id }) => id);
-    restoreRecords(app, transaction, { themeIds: [themeId], placeIds });
+    return restoreRecords(app, transaction, scheduler, { themeIds: [themeId], placeIds });
   });
 }

@@ -95,11 +95,11 @@ export async function saveTheme(app, theme, originalTheme = null) {
   });
 
   // Values go second: if this step is interrupted, they are hidden and not lost.
-  await app.database.transact((transaction) => {
-    for (const { placeId, fieldId, value } of conversions) {
+  await app.database.transact((transaction, scheduler) =>
+    scheduler.forEach(conversions, ({ placeId, fieldId, value }) => {
       writeFieldValues(transaction, placeId, { [fieldId]: value });
-    }
-  });
+    }),
+  );
 }
 
 /**

@@ -1,8 +1,10 @@
 import { TABLE_NAMES, getEntryId, getTableName } from '../storage/entries';
 import { addToShardGroup, chunkByShard, joinShardGroups } from '../storage/shards';
 
-// Storing this many records takes well under 50 ms without a JIT.
-const RECORDS_PER_CHUNK = 200;
+// Each chunk is one update of the screens, and a save waits for the chunk that is being stored.
+const PULLED_RECORDS_PER_CHUNK = 1000;
+// An entry holds about four records. Encoding 200 takes well under 50 ms without a JIT.
+const ENTRIES_PER_CHUNK = 50;
 
 /**
  * Collects items, each `{entity, record}`, and lists them in chunks that share no shard, so that
@@ -17,11 +19,13 @@ export function createShardGroups() {
       addToShardGroup(groups, getEntryId(item.entity, item.record), item);
     },
     listChunks: () =>
-      TABLE_NAMES.flatMap((name) => joinShardGroups(groupsByTableName[name], RECORDS_PER_CHUNK)),
+      TABLE_NAMES.flatMap((name) =>
+        joinShardGroups(groupsByTableName[name], PULLED_RECORDS_PER_CHUNK),
+      ),
   };
 }
 
-/** Splits entries, which hold about four records each, into chunks that share no shard. */
+/** Splits entries into chunks that share no shard. */
 export function chunkEntriesByShard(entries, getId = ({ id }) => id) {
-  return chunkByShard(entries, getId, RECORDS_PER_CHUNK / 4);
+  return chunkByShard(entries, getId, ENTRIES_PER_CHUNK);
 }

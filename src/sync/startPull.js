@@ -30,9 +30,9 @@ async function storeChanges(changes, scope, transact) {
   }
 
   await scheduler.forEachAsync(shardGroups.listChunks(), (chunk) =>
-    transact((transaction) => {
-      for (const { entity, record } of chunk) mergeRecord(transaction, entity, record);
-    }),
+    transact((transaction, { forEach }) =>
+      forEach(chunk, ({ entity, record }) => mergeRecord(transaction, entity, record)),
+    ),
   );
 }
 

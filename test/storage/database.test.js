@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { loadCollection } from '../../src/store/collectionStore';
 import { savePlace } from '../../src/store/placeActions';
 import { addPlace, addTheme, createTestApp, getCollection, getPlace } from '../support/factories';
@@ -40,6 +41,27 @@ test('concurrent saves to one shard are both stored', async () => {
   const ids = [randomUUID(), randomUUID()].map((id) => `ab${id.slice(2)}`);
   await Promise.all(ids.map((id) => addPlace(app, theme, { id })));
   expect(getCollection(await createTestApp({ keyValueStore })).places).toHaveLength(3);
+});
+
+test('a save waits for a transaction that spans several tasks', async () => {
+  const { app, place } = await createAppWithPlace();
+  const rating = app.database.transact(async (transaction) => {
+    transaction.editRecord('place', { id: place.id, rating: 5 });
+    await setImmediate();
+  });
+  await Promise.all([rating, savePlace(app, { id: place.id, changes: { name: 'Renamed' } })]);
+  expect(getPlace(app, place.id)).toMatchObject({ name: 'Renamed', rating: 5 });
+});
+
+test('a transaction that fails in a later task stores nothing', async () => {
+  const { app, place } = await createAppWithPlace();
+  const editing = app.database.transact(async (transaction) => {
+    transaction.editRecord('place', { id: place.id, rating: 5 });
+    await setImmediate();
+    transaction.editRecord('place', { id: place.id, name: '' });
+  });
+  await expect(editing).rejects.toMatchObject({ code: 'collection/invalid-record' });
+  expect(getPlace(app, place.id)).toBe(place);
 });
 
 test('a failed write rejects and publishes nothing', async () => {

@@ -12,6 +12,7 @@ import { SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
 import { formatCount } from '../../domain/counts';
 import { useDeletePlaces } from '../../hooks/useDeletePlaces';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useUndoableAction } from '../../hooks/useUndoableAction';
 import { useApp, useCollection } from '../../store/AppContext';
 import { movePlaces, undoMoves } from '../../store/moveActions';
@@ -24,9 +25,11 @@ export function SelectionBar({ themeId, selection }) {
   const insets = useSafeAreaInsets();
   const deletePlaces = useDeletePlaces();
   const runUndoableAction = useUndoableAction();
+  const { runningTaskName, runTask } = useExclusiveTask();
   const otherThemes = useCollection(({ themes }) => themes).filter(({ id }) => id !== themeId);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
+  const canAct = placeIds.length > 0 && runningTaskName === null;
   const places = formatCount(placeIds.length, 'place');
 
   async function moveSelection(targetTheme) {
@@ -62,7 +65,8 @@ export function SelectionBar({ themeId, selection }) {
           label="Move"
           icon="albums-outline"
           variant="secondary"
-          disabled={placeIds.length === 0 || otherThemes.length === 0}
+          disabled={!canAct || otherThemes.length === 0}
+          isLoading={runningTaskName === 'move'}
           onPress={() => setOpenSheet('move')}
           style={styles.filler}
         />
@@ -70,7 +74,8 @@ export function SelectionBar({ themeId, selection }) {
           label="Delete"
           icon="trash-outline"
           variant="outline"
-          disabled={placeIds.length === 0}
+          disabled={!canAct}
+          isLoading={runningTaskName === 'delete'}
           onPress={() => setOpenSheet('delete')}
           style={styles.filler}
         />
@@ -80,7 +85,7 @@ export function SelectionBar({ themeId, selection }) {
         isOpen={openSheet === 'move'}
         title={`Move ${places} to`}
         themes={otherThemes}
-        onSelect={moveSelection}
+        onSelect={(targetTheme) => runTask('move', () => moveSelection(targetTheme))}
         onClose={closeSheet}
       />
       <ConfirmDialog
@@ -88,7 +93,7 @@ export function SelectionBar({ themeId, selection }) {
         title={`Delete ${places}?`}
         message="Deleted places stay in Recently deleted for 30 days."
         confirmLabel={`Delete ${places}`}
-        onConfirm={deleteSelection}
+        onConfirm={() => runTask('delete', deleteSelection)}
         onCancel={closeSheet}
       />
     </View>
