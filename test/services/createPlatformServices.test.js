@@ -1,26 +1,10 @@
+import '../support/mockPlatformModules';
+
 import * as SplashScreen from 'expo-splash-screen';
 import { Platform } from 'react-native';
 
 import { createPlatformServices } from '../../src/services/createPlatformServices';
 import { createFakeDeviceServices } from '../support/createFakeDeviceServices';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock('expo-constants', () => ({
-  __esModule: true,
-  default: {
-    expoConfig: { name: 'Pinfolio', version: '1.0.0', extra: { hasGoogleMapsApiKey: false } },
-  },
-}));
-jest.mock('expo-linking', () => ({ getInitialURL: async () => null, addEventListener: jest.fn() }));
-jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hideAsync: jest.fn() }));
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('react-native-maps', () => ({}));
-jest.mock('react-native-webview', () => ({}));
 
 test('provides every service that the fakes provide, and the cloud services', () => {
   const expectedNames = [
