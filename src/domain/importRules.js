@@ -10,3 +10,9 @@ export const IMPORT_LIMITS = {
 export function canImportOver(storedPlace) {
   return !storedPlace || storedPlace.purged || storedPlace.deletionCause === 'importUndo';
 }
+
+/**
+ * Imported records have derived ids, so a device that has not synced yet can create a record that
+ * the cloud already holds. With this `updatedAt`, every edit and deletion wins over that copy.
+ */
+export const IMPORTED_UPDATED_AT = '2000-01-01T00:00:00.000Z';

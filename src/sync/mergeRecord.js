@@ -63,6 +63,7 @@ export function mergeRecord(transaction, entity, remote) {
     local,
     remote,
     deviceId: transaction.metadata.deviceId,
+    isDirty: syncRecord?.dirty,
     isRestored: syncRecord?.isRestored,
     isInUse: remote.purged && local && isRecordInUse(transaction.snapshot, entry, entity, local),
   });
@@ -73,6 +74,11 @@ export function mergeRecord(transaction, entity, remote) {
     if (entity === 'photo' && syncRecord.dirty)
       storeRemoteRecord(transaction, entity, remote, local);
     else acknowledgeRecord(transaction, entity, remote);
+    return;
+  }
+  if (resolution === 'reimport') {
+    transaction.putRecord(entity, remote);
+    transaction.editRecord(entity, local);
     return;
   }
   if (resolution === 'revive') {

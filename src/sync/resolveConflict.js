@@ -1,3 +1,4 @@
+import { IMPORTED_UPDATED_AT, canImportOver } from '../domain/importRules';
 import { isLive, isNewerVersion, pickChanges } from '../domain/versions';
 
 /** What a user edits in a place record. */
@@ -28,9 +29,16 @@ function hasUnseenEdit(local, remote, deviceId) {
   return isConcurrent && Object.keys(pickChanges(local, remote, PLACE_CONTENT_KEYS)).length > 0;
 }
 
+/** True if the import that made `local` would have gone ahead, had it known the deleted `remote`. */
+function isRepeatedImport(entity, local, remote) {
+  if (local.updatedAt !== IMPORTED_UPDATED_AT) return false;
+  return entity === 'place' ? canImportOver(remote) : entity === 'theme' || entity === 'fieldDef';
+}
+
 /**
  * Decides what a version from the cloud does to the local one.
  *
+ * @param options.isDirty `local` is not uploaded yet.
  * @param options.isRestored `local` came from a backup and is not uploaded yet.
  * @param options.isInUse `local` belongs to a place or theme that this device still has.
  * @returns One of:
@@ -38,15 +46,17 @@ function hasUnseenEdit(local, remote, deviceId) {
  *   - 'acknowledge': `local` has reached the cloud.
  *   - 'replace': `remote` is later.
  *   - 'replaceAndKeep': `remote` is later, and `local` becomes a kept version.
+ *   - 'reimport': `remote` ends an earlier import of `local`, which is saved again on top of it.
  *   - 'revive': `remote` deletes what is still needed, so the record is saved again on top of it.
  */
-export function resolveConflict({ entity, local, remote, deviceId, isRestored, isInUse }) {
+export function resolveConflict({ entity, local, remote, deviceId, isDirty, isRestored, isInUse }) {
   if (!local) return 'replace';
   if (isSupersededBy(remote, local)) return 'ignore';
   if (!isSupersededBy(local, remote)) return 'acknowledge';
   if (!isLive(local)) return 'replace';
 
   if (remote.deleted && isRestored) return 'revive';
+  if (remote.deleted && isDirty && isRepeatedImport(entity, local, remote)) return 'reimport';
   if (remote.purged) return isInUse ? 'revive' : 'replace';
   if (entity === 'place' && hasUnseenEdit(local, remote, deviceId)) return 'replaceAndKeep';
   return 'replace';

@@ -1,5 +1,6 @@
 import { Text } from '../../components/primitives/Text';
 import { formatRelativeDay } from '../../domain/fieldFormatting';
+import { IMPORTED_UPDATED_AT } from '../../domain/importRules';
 import { useServices } from '../../store/AppContext';
 
 export function PlaceDates({ place: { createdAt, updatedAt } }) {
@@ -8,8 +9,8 @@ export function PlaceDates({ place: { createdAt, updatedAt } }) {
     formatRelativeDay(timestamp, clock.now(), locale.languageTag),
   );
 
-  // A bulk import dates `updatedAt` before `createdAt`.
-  const isEditedLater = updatedAt > createdAt && editedDay !== addedDay;
+  const isEditedLater =
+    updatedAt !== IMPORTED_UPDATED_AT && updatedAt > createdAt && editedDay !== addedDay;
 
   return (
     <Text variant="label" color="textMuted" align="center">
