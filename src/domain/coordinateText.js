@@ -11,16 +11,27 @@ const PREFIXED_PAIR = new RegExp(String.raw`^([NSEW]\s*${ANGLE})[,;/\s]*([NSEW]\
 const SUFFIXED_PAIR = new RegExp(String.raw`^(${ANGLE}[NSEW])[,;/\s]*(${ANGLE}[NSEW])$`);
 const SINGLE_ANGLE = new RegExp(String.raw`^(?:[+-]?${ANGLE}|[NSEW]\s*${ANGLE}|${ANGLE}[NSEW])$`);
 
+// Four decimals set a position apart from the prices and distances in a sentence.
+const PRECISE_DECIMAL = String.raw`-?\d{1,3}\.\d{4,}`;
+const EMBEDDED_PAIR = new RegExp(
+  String.raw`(?:^|[\s(:])(${PRECISE_DECIMAL}(?:, ?${PRECISE_DECIMAL}(?! ?°? ?[NSEWO]\b|\d)|°? ?[NS],? ${PRECISE_DECIMAL}°? ?[EW]\b))`,
+  'g',
+);
+
+// Direction marks and the like, which web pages and chats put around copied numbers.
+const INVISIBLE_MARKS = /\p{Cf}/gu;
+
 function normalizeSymbols(text) {
   return text
     .toUpperCase()
+    .replace(INVISIBLE_MARKS, '')
     .replace(/[−–]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
     .replace(/，/g, ',')
     .trim()
-    .replace(/^LAT(?:ITUDE)?\s*[:=]?\s*(.*?)(?:LONGITUDE|LONG?|LNG)\s*[:=]?\s*/, '$1');
+    .replace(/^LAT(?:ITUDE)?\s*[:=]?\s*([^]*?)(?:LONGITUDE|LONG?|LNG)\s*[:=]?\s*/, '$1');
 }
 
 /** Converts degrees with optional minutes, seconds and sign or hemisphere. NaN when malformed. */
@@ -72,4 +83,10 @@ export function parseCoordinatePair(text) {
   const angles =
     matchDecimalPair(pair) ?? matchHemispherePair(pair) ?? SIGNED_ANGLE_PAIR.exec(pair)?.slice(1);
   return angles ? createPosition(convertToDegrees(angles[0]), convertToDegrees(angles[1])) : null;
+}
+
+/** Finds the coordinate pair in a message such as "Meet at 48.8584, 2.2945". Null if it has two. */
+export function findCoordinatePair(text) {
+  const matches = [...text.replace(INVISIBLE_MARKS, '').matchAll(EMBEDDED_PAIR)];
+  return matches.length === 1 ? parseCoordinatePair(matches[0][1]) : null;
 }

@@ -1,4 +1,4 @@
-import { createPosition, parseCoordinatePair } from './coordinateText';
+import { createPosition, findCoordinatePair, parseCoordinatePair } from './coordinateText';
 
 const DECIMAL = String.raw`[+-]?\d+(?:\.\d+)?`;
 const LINK_PAIR = new RegExp(
@@ -60,6 +60,12 @@ const PROVIDERS = [
     getNames: ({ getParameter }) => [getParameter('query')],
     getViewport: (link) =>
       /\/(?:node|way|relation)\//.test(link.path) ? null : getFragmentViewport(link),
+  },
+  {
+    pattern: /^(?:www\.|ul\.)?waze\.com\//i,
+    getPins: ({ getParameter }) => [getParameter('ll'), getParameter('to')?.replace(/^ll\./, '')],
+    getNames: ({ getParameter }) => [getParameter('q')],
+    getViewport: () => null,
   },
   {
     pattern: /^(?:www\.)?osmand\.net\/(?:map|go)\b/i,
@@ -136,7 +142,7 @@ export function parseLocationText(text) {
   if (googlePin) return findFirstPosition([`${googlePin[1]},${googlePin[2]}`]);
 
   const link = findMapLink(text);
-  if (!link) return parseCoordinatePair(text.trim());
+  if (!link) return parseCoordinatePair(text.trim()) ?? findCoordinatePair(text);
   const pin = findFirstPosition(link.provider.getPins(link));
   if (pin || getLinkName(link)) return pin;
   return findFirstPosition([link.provider.getViewport(link)]);

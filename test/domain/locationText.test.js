@@ -135,3 +135,27 @@ describe('getMapLinkName', () => {
     expect(getMapLinkName(text)).toBe(expectedName);
   });
 });
+
+describe('text copied from a message or a web page', () => {
+  it.each([
+    'Dropped pin\n48.8584, 2.2945',
+    'GPS: 48.8584,2.2945.',
+    '48.8584, 2.2945 (Eiffel Tower)',
+    '\u202a48.8584, 2.2945\u202c',
+    'Latitude: 48.8584\nLongitude: 2.2945',
+    '48°51′30″N 2°17′40″E\ufeff / \ufeff48.8584°N 2.2945°E',
+    'https://waze.com/ul?ll=48.8584,2.2945&navigate=yes',
+    'https://www.waze.com/live-map/directions?to=ll.48.8584%2C2.2945',
+  ])('gives the position in %j', (text) => {
+    expect(parseLocationText(text)).toEqual({ latitude: 48.8584, longitude: 2.2945 });
+  });
+
+  it.each([
+    'Routes of 12.5, 13.2 km',
+    'From 48.8584, 2.2945 to 48.8606, 2.3376',
+    'At 48.8584, 2.2945 W',
+    'https://example.com/map?center=2.2945,48.8584',
+  ])('gives no position for %j', (text) => {
+    expect(parseLocationText(text)).toBeNull();
+  });
+});
