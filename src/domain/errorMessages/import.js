@@ -47,6 +47,8 @@ const FILE_MESSAGES = {
 
 const DUPLICATE_MESSAGES = {
   'import/already-present': 'Already in your collection.',
+  'import/gains-location':
+    'Already in your collection without a location. They get the one from this import.',
   'import/deleted-before': 'Imported before and then deleted. Find them in Recently deleted.',
   'import/repeated': 'Listed more than once. Each becomes one place, with the details of all.',
 };
@@ -60,6 +62,8 @@ const NOTICE_MESSAGES = {
   'import/ambiguous-dates':
     'Dates such as 01/02/2024 could have the day or the month first, so they are kept as text. Write them as 2024-02-01 to get dates.',
   'import/name-column': 'There is no Name column, so names come from this one.',
+  'import/swapped-coordinates':
+    'Latitude and longitude are in each other’s columns, so they are read the other way round.',
   'import/title-row': 'Text above the column names is left out.',
   'import/long-text':
     'Very long names and addresses are shortened. The full text goes to the notes.',

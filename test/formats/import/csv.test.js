@@ -164,3 +164,54 @@ describe('a rating', () => {
     expect(place).toMatchObject({ rating: 0, values: { rating: 4 } });
   });
 });
+
+describe('an address in several columns', () => {
+  it('is joined', async () => {
+    const { place } = await importCsv(
+      'Name,Street,City,Country',
+      'Luce,Largo Isarco 2,Milano,Italy',
+    );
+
+    expect(place.address).toBe('Largo Isarco 2, Milano, Italy');
+  });
+
+  it('stays as it is when it names its town already', async () => {
+    const { place } = await importCsv('Name,Address,City', 'Luce,Largo Isarco 2 Milano,milano');
+
+    expect(place.address).toBe('Largo Isarco 2 Milano');
+  });
+
+  it('tells apart two branches in streets of one name', async () => {
+    const { places } = await importCsv(
+      'Name,Street,City',
+      'Costa,High St,Bath',
+      'Costa,High St,Ely',
+    );
+
+    expect(places).toHaveLength(2);
+  });
+});
+
+test('an address that also holds coordinates gives the position and is kept', async () => {
+  const { place } = await importCsv('Name;Address', 'Tower;Champ de Mars (48.8584, 2.2945)');
+
+  expect(place).toMatchObject({ latitude: 48.8584, address: 'Champ de Mars (48.8584, 2.2945)' });
+});
+
+test('a French "Note" column of scores is the rating', async () => {
+  const { place } = await importCsv('Nom;Note;Commentaire', 'Chez Jo;4;Très bon');
+
+  expect(place).toMatchObject({ rating: 4, notesMarkdown: 'Très bon' });
+});
+
+test('coordinate columns whose values are mostly swapped are read the other way round', async () => {
+  const { place, noticeCodes } = await importCsv(
+    'name,lat,lon',
+    'A,2.35,48.85',
+    'B,151.2,-33.8',
+    'C,-122.4,37.7',
+  );
+
+  expect(place).toMatchObject({ latitude: 48.85, longitude: 2.35 });
+  expect(noticeCodes).toEqual(['import/swapped-coordinates']);
+});

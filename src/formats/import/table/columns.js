@@ -25,6 +25,14 @@ const RANKED_ROLE_BY_KEY = new Map(
   ),
 );
 
+/** The parts of an address after the street, in the order in which they are written. */
+const LOCALITY_KEYS = [
+  /^(?:city|town|stadt|ort|ville|ciudad|cidade|citta|plaats)$/,
+  /^(?:state|province)$/,
+  /^(?:zip|zipcode|postcode|postalcode|plz|codepostal)$/,
+  /^(?:country|land|pays|pais|paese)$/,
+];
+
 const QUALIFIERS =
   /^(?:place|location|business|gps|geo|decimal|full|my)|(?:deg|degrees|dd|wgs84)$/g;
 const QUALIFIED_RANK_OFFSET = 0.5;
@@ -48,6 +56,13 @@ function findRankedRole(label) {
 /** Whether the column holds both coordinates in one cell. */
 export function isPositionLabel(label) {
   return POSITION_KEY.test(getLabelKey(label));
+}
+
+/** Returns the index of the town's column and those of the parts after it, or none without a town. */
+export function findLocalityIndexes(labels) {
+  const keys = labels.map(getLabelKey);
+  const indexes = LOCALITY_KEYS.map((pattern) => keys.findIndex((key) => pattern.test(key)));
+  return indexes[0] < 0 ? [] : indexes.filter((index) => index >= 0);
 }
 
 /** Returns the role of a column, 'position' for a coordinate pair, or undefined. */

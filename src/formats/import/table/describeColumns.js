@@ -1,12 +1,39 @@
 import { readText } from '../candidate';
 import { detectDateOrder } from '../dates';
-import { assignRoles, getLabelKey, isPositionLabel } from './columns';
-import { hasLargerScale } from './ratings';
+import { readAngle } from '../geometry';
+import {
+  assignRoles,
+  findLocalityIndexes,
+  findRole,
+  getLabelKey,
+  isPositionLabel,
+} from './columns';
+import { hasLargerScale, parseRating } from './ratings';
 
 const COORDINATE_ROLES = ['latitude', 'longitude'];
 
+const isLongitudeOnly = (degrees) => Math.abs(degrees) > 90 && Math.abs(degrees) <= 180;
+
 function listTexts(rows, columnIndex) {
   return rows.map(({ cells }) => readText(cells[columnIndex])).filter(Boolean);
+}
+
+/** In French and German, a column of scores is labelled "Note". */
+function listRoleLabels({ labels, rows }) {
+  if (labels.some((label) => findRole(label) === 'rating')) return labels;
+  return labels.map((label, index) => {
+    const texts = getLabelKey(label) === 'note' ? listTexts(rows, index) : [];
+    return texts.length > 0 && texts.every((text) => parseRating(text) > 0) ? 'Rating' : label;
+  });
+}
+
+/** Otherwise the rows that fit both ways would get a pin on another continent. */
+function hasSwappedCoordinates(rows, { latitude, longitude }) {
+  if (latitude === undefined) return false;
+  const countLargeAngles = (index) =>
+    rows.filter(({ cells }) => isLongitudeOnly(readAngle(cells[index]))).length;
+  const misfitCount = countLargeAngles(latitude);
+  return misfitCount > 1 && misfitCount * 2 > rows.length && countLargeAngles(longitude) === 0;
 }
 
 function findFallbackNameIndex({ labels, rows }, freeIndexes, canUseAnyColumn) {
@@ -31,8 +58,14 @@ export function describeColumns(table, context, { ignoredRoles = [], canNameByAn
   const isColumnUsable = (index, role) =>
     !ignoredRoles.includes(role) &&
     (COORDINATE_ROLES.includes(role) || rows.some(({ cells }) => readText(cells[index])));
-  const indexByRole = assignRoles(labels, isColumnUsable);
+  const indexByRole = assignRoles(listRoleLabels(table), isColumnUsable);
   const isOwnExport = indexByRole.exportedId !== undefined;
+
+  if (hasSwappedCoordinates(rows, indexByRole)) {
+    const { latitude, longitude } = indexByRole;
+    context.addNotice('import/swapped-coordinates', `${labels[latitude]}, ${labels[longitude]}`);
+    Object.assign(indexByRole, { latitude: longitude, longitude: latitude });
+  }
 
   const { rating: ratingIndex, savedAt: savedAtIndex } = indexByRole;
   if (
@@ -62,5 +95,14 @@ export function describeColumns(table, context, { ignoredRoles = [], canNameByAn
     }
   }
   const columns = labels.map((label, index) => ({ label, index, values: [] }));
-  return { columns, indexByRole, roleIndexes, pairIndexes, dateOrder, isOwnExport };
+  const localityIndexes = isOwnExport ? [] : findLocalityIndexes(labels);
+  return {
+    columns,
+    localityIndexes,
+    indexByRole,
+    roleIndexes,
+    pairIndexes,
+    dateOrder,
+    isOwnExport,
+  };
 }

@@ -1,3 +1,4 @@
+import { parseCoordinatePair } from '../../../domain/coordinateText';
 import { parseLocationText } from '../../../domain/locationText';
 import { moveToNotes, readText, setPosition } from '../candidate';
 import { WEB_LINK } from '../descriptions';
@@ -44,7 +45,7 @@ export function inferPosition(candidate) {
   const addressPosition = parseLocationText(candidate.address);
   if (addressPosition) {
     setPosition(candidate, addressPosition.latitude, addressPosition.longitude);
-    if (!WEB_LINK.test(candidate.address)) candidate.address = '';
+    if (parseCoordinatePair(candidate.address)) candidate.address = '';
     return;
   }
 

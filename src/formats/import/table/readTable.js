@@ -1,6 +1,7 @@
+import { getNameKey } from '../../../domain/names';
 import { moveToNotes, readText } from '../candidate';
 import { parseTimestamp } from '../dates';
-import { convertDescription } from '../descriptions';
+import { WEB_LINK, convertDescription } from '../descriptions';
 import { describeColumns } from './describeColumns';
 import { applyAngleCells, applyPairCell, inferPosition, isShapeText } from './positionCells';
 import { parseRating } from './ratings';
@@ -39,6 +40,15 @@ function applyRoleCells(candidate, cells, { indexByRole, dateOrder, isOwnExport 
   if (!candidate.position) {
     applyAngleCells(candidate, cells[indexByRole.latitude], cells[indexByRole.longitude]);
   }
+}
+
+/** A street without its town cannot be found, and does not tell two branches apart. */
+function completeAddress(candidate, cells, { localityIndexes }) {
+  if (localityIndexes.length === 0 || !candidate.address || WEB_LINK.test(candidate.address))
+    return;
+  const parts = localityIndexes.map((index) => readText(cells[index]));
+  const hasTown = getNameKey(candidate.address).includes(getNameKey(parts[0]));
+  if (!hasTown) candidate.address = [candidate.address, ...parts].filter(Boolean).join(', ');
 }
 
 /** Returns false if the row describes a line or an area. */
@@ -81,6 +91,7 @@ export async function readTable(table, context, options = {}) {
       return;
     }
     if (!candidate.position && !layout.isOwnExport) inferPosition(candidate);
+    completeAddress(candidate, cells, layout);
     context.addCandidate(candidate, itemName);
   });
 }
