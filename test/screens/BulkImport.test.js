@@ -157,3 +157,29 @@ describe('an import', () => {
     expect(await screen.findByText('The import wasn’t undone')).toBeOnTheScreen();
   });
 });
+
+describe('a file with the positions of places that have none', () => {
+  async function addLocations() {
+    const { app: arrangedApp } = await importFiles({ 'a.csv': 'name,address\nAroma,1 Quay' });
+    const { app, services } = await renderApp(arrangedApp.services);
+    const content = 'name,address,lat,lon\nAroma,1 Quay,48.5,2.5';
+    await services.documents.queueFiles([{ name: 'b.csv', content }]);
+    await press('Settings', 'tab');
+    await press('Import');
+    await press('Add 1 location');
+    await screen.findByText('1 location imported');
+    return app;
+  }
+
+  it('puts them on the map', async () => {
+    expect(getCollection(await addLocations()).places).toMatchObject([{ latitude: 48.5 }]);
+  });
+
+  it('takes the positions away again on undo', async () => {
+    const app = await addLocations();
+    await press('Undo import');
+    await press('Remove 1 location');
+
+    await waitFor(() => expect(getCollection(app).places).toMatchObject([{ latitude: null }]));
+  });
+});

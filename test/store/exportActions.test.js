@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { writeExportFile } from '../../src/store/exportActions';
-import { savePlace } from '../../src/store/placeActions';
+import { deletePlaces, savePlace } from '../../src/store/placeActions';
 import { addPlace, addTheme, createTestApp } from '../support/factories';
 import { importFiles, listPlaces } from '../support/importing';
 
@@ -113,6 +113,28 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     expect((await importFiles({ export: text }, app)).addedCount).toBe(0);
   });
 
+  it('adds nothing to the collection that it came from after a pin was moved', async () => {
+    const { app, place } = await createAppWithPlace();
+    const text = await exportText(app, formatName);
+    await savePlace(app, { id: place.id, changes: { latitude: 38.8 } });
+
+    expect((await importFiles({ export: text }, app)).addedCount).toBe(0);
+  });
+
+  it('keeps the id of a place, so that a later sync or restore does not double it', async () => {
+    const { app, place } = await createAppWithPlace();
+
+    expect((await importExport(app, formatName)).place.id).toBe(place.id);
+  });
+
+  it('adds a place again that was deleted after the export', async () => {
+    const { app, place } = await createAppWithPlace();
+    const text = await exportText(app, formatName);
+    await deletePlaces(app, [place.id]);
+
+    expect((await importFiles({ export: text }, app)).addedCount).toBe(1);
+  });
+
   it('keeps two places with one name and position apart', async () => {
     const { app, theme } = await createAppWithPlace();
     await addPlace(app, theme, POSITION);
@@ -134,6 +156,13 @@ describe('a place without a location', () => {
     const { app } = await createAppWithPlace(NO_POSITION);
 
     expect((await importExport(app, 'csv', app)).addedCount).toBe(0);
+  });
+
+  it('gets the coordinates that were filled into its exported row', async () => {
+    const { app } = await createAppWithPlace(NO_POSITION);
+    const text = (await exportText(app, 'csv')).replace('Fábrica,,', 'Fábrica,1.5,2.5');
+
+    expect((await importFiles({ export: text }, app)).places).toMatchObject([{ latitude: 1.5 }]);
   });
 
   it('is left out of GPX', async () => {
@@ -181,4 +210,12 @@ describe('writeExportFile', () => {
       code: 'export/no-places',
     });
   });
+});
+
+test('an exported row that was copied to describe another branch adds that branch', async () => {
+  const { app } = await createAppWithPlace();
+  const [header, row] = (await exportText(app, 'csv')).split('\r\n');
+  const text = [header, row.replace('38.7107', '41.1'), row].join('\n');
+
+  expect((await importFiles({ export: text }, app)).addedCount).toBe(1);
 });

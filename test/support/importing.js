@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getErrorMessage } from '../../src/domain/errorMessages';
 import { readFieldValues } from '../../src/domain/fieldValues';
 import { planImport, storeImport, undoImport } from '../../src/store/importActions';
+import { addPins } from '../../src/store/pinActions';
 import { createTestApp, getCollection } from './factories';
 
 export const joinLines = (...lines) => lines.join('\n');
@@ -66,6 +67,8 @@ export async function importFiles(contentByName, existingApp) {
   const plan = await planImport(app, await writeFiles(app, contentByName));
   const addedIds = [];
   await storeImport(app, plan.themes, { onProgress: (ids) => addedIds.push(...ids) });
+
+  await addPins(app, plan.pins);
 
   const places = listPlaces(app);
   return {

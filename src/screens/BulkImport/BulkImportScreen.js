@@ -16,7 +16,7 @@ export function BulkImportScreen({ navigation, route }) {
   const { files } = route.params;
   const toast = useToast();
   const { plan, error } = useImportPlan(files);
-  const { run, start, cancel, undo } = useImportRun();
+  const { run, start, cancel, undo } = useImportRun(plan?.pins);
   const fileText = files.length === 1 ? files[0].name : formatCount(files.length, 'file');
   const close = () => navigation.goBack();
 

@@ -12,7 +12,7 @@ function countUnlocatedPlaces({ placeById }, themes) {
   return themes.reduce((sum, { places }) => sum + places.filter(isUnlocated).length, 0);
 }
 
-export function ImportResult({ themes, addedCount, onUndo, onClose }) {
+export function ImportResult({ themes, addedCount, pinnedCount, onUndo, onClose }) {
   const navigation = useNavigation();
   const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
   const unlocatedCount = useCollection((collection) => countUnlocatedPlaces(collection, themes));
@@ -20,6 +20,16 @@ export function ImportResult({ themes, addedCount, onUndo, onClose }) {
 
   const destination = isSingleTheme ? themes[0].name : formatCount(themes.length, 'theme');
   const locationHint = `${formatCount(unlocatedCount, 'place needs', 'places need')} a location to show on the map.`;
+  const pinText = `${formatCount(pinnedCount, 'place')} that you already had ${pinnedCount === 1 ? 'is' : 'are'} now on the map.`;
+  const sentences = [
+    addedCount > 0 && `Added to ${destination}.`,
+    pinnedCount > 0 && pinText,
+    unlocatedCount > 0 && locationHint,
+  ];
+  const isPinsOnly = addedCount === 0 && pinnedCount > 0;
+  const countText = isPinsOnly
+    ? formatCount(pinnedCount, 'location')
+    : formatCount(addedCount, 'place');
   const doneAction = { label: 'Done', onPress: onClose };
   const locateAction = {
     label: 'Add locations',
@@ -33,8 +43,8 @@ export function ImportResult({ themes, addedCount, onUndo, onClose }) {
       <EmptyState
         tone="success"
         overline="Import finished"
-        title={`${formatCount(addedCount, 'place')} imported`}
-        message={`Added to ${destination}.${unlocatedCount > 0 ? ` ${locationHint}` : ''}`}
+        title={`${countText} imported`}
+        message={sentences.filter(Boolean).join(' ')}
         action={unlocatedCount > 0 ? locateAction : doneAction}
         secondaryAction={unlocatedCount > 0 ? doneAction : null}
       >
@@ -47,8 +57,8 @@ export function ImportResult({ themes, addedCount, onUndo, onClose }) {
       <ConfirmDialog
         isOpen={isConfirmingUndo}
         title="Undo this import?"
-        message="The places that it added are removed, along with its new themes and fields. You can import them again later."
-        confirmLabel={`Remove ${formatCount(addedCount, 'place')}`}
+        message="What it added is removed: places, locations, themes and fields. You can import them again later."
+        confirmLabel={`Remove ${countText}`}
         cancelLabel="Keep them"
         onConfirm={onUndo}
         onCancel={() => setIsConfirmingUndo(false)}

@@ -11,10 +11,16 @@ import { PlannedThemeRow } from './PlannedThemeRow';
 import { PlanSummary } from './PlanSummary';
 import { ReportSection } from './ReportSection';
 
+function describeAction(placeCount, pinCount) {
+  if (placeCount > 0) return `Import ${formatCount(placeCount, 'place')}`;
+  return pinCount > 0 ? `Add ${formatCount(pinCount, 'location')}` : 'Choose a theme to import';
+}
+
 export function PlanPreview({ plan, fileText, onImport, onClose }) {
   const [excludedThemeIds, setExcludedThemeIds] = useState([]);
   const themes = plan.themes.filter(({ id }) => !excludedThemeIds.includes(id));
   const placeCount = countPlannedPlaces(themes);
+  const pinCount = plan.pins.length;
   const hasNewPlaces = plan.themes.length > 0;
 
   function toggleTheme(themeId) {
@@ -51,26 +57,24 @@ export function PlanPreview({ plan, fileText, onImport, onClose }) {
         ) : (
           <EmptyState
             isInline
-            icon="checkmark-done-outline"
-            title="Nothing new to import"
+            icon={pinCount > 0 ? 'location-outline' : 'checkmark-done-outline'}
+            title={
+              pinCount > 0 ? `${formatCount(pinCount, 'location')} found` : 'Nothing new to import'
+            }
             message={`You’ve added every place in ${fileText} before.`}
           />
         )}
         <ReportSection title="Duplicates" icon="copy-outline" items={plan.duplicates} />
         <ReportSection title="Skipped" icon="remove-circle-outline" items={plan.skipped} />
       </FormScrollView>
-      {hasNewPlaces ? (
+      {hasNewPlaces || pinCount > 0 ? (
         <FormFooter
-          label={
-            placeCount > 0
-              ? `Import ${formatCount(placeCount, 'place')}`
-              : 'Choose a theme to import'
-          }
-          disabled={placeCount === 0}
+          label={describeAction(placeCount, pinCount)}
+          disabled={placeCount + pinCount === 0}
           onPress={() => onImport(themes)}
         />
       ) : (
-        <FormFooter label="Done" variant="secondary" onPress={onClose} />
+        <FormFooter label="Done" onPress={onClose} />
       )}
     </>
   );

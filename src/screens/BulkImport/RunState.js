@@ -7,7 +7,7 @@ import { ImportResult } from './ImportResult';
 
 /** Shows an import that has been started. `run` is from `useImportRun`. */
 export function RunState({ run, onRetry, onCancel, onUndo, onClose }) {
-  const { status, themes, addedCount, progress, error } = run;
+  const { status, themes, addedCount, pinnedCount, progress, error } = run;
   const countText = `${addedCount.toLocaleString('en')} of ${formatCount(countPlannedPlaces(themes), 'place')}`;
 
   switch (status) {
@@ -22,7 +22,13 @@ export function RunState({ run, onRetry, onCancel, onUndo, onClose }) {
       );
     case 'stored':
       return (
-        <ImportResult themes={themes} addedCount={addedCount} onUndo={onUndo} onClose={onClose} />
+        <ImportResult
+          themes={themes}
+          addedCount={addedCount}
+          pinnedCount={pinnedCount}
+          onUndo={onUndo}
+          onClose={onClose}
+        />
       );
     case 'storeFailed':
       return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { hasLocation } from '../../domain/geo';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useApp, useCollection } from '../../store/AppContext';
-import { savePlace } from '../../store/placeActions';
+import { addPins, undoPins } from '../../store/pinActions';
 import { selectListedThemes, selectThemePlaces } from '../../store/selectors';
 
 function compareNewestFirst(first, second) {
@@ -40,18 +40,16 @@ export function useLocationQueue(themeId) {
   const [place] = pendingPlaces;
 
   function acceptLocation({ latitude, longitude, address }) {
-    const changes = { latitude, longitude, address: place.address ?? (address || null) };
     runTask('accept', async () => {
-      await savePlace(app, { id: place.id, changes });
+      await addPins(app, [{ id: place.id, latitude, longitude, address }]);
       setLastPin({ placeBefore: place, position: { latitude, longitude } });
       app.services.haptics.playImpact();
     });
   }
 
   function undoLastPin() {
-    const { id, address } = lastPin.placeBefore;
     runTask('undo', async () => {
-      await savePlace(app, { id, changes: { latitude: null, longitude: null, address } });
+      await undoPins(app, [lastPin.placeBefore]);
       setLastPin(null);
     });
   }
@@ -61,7 +59,6 @@ export function useLocationQueue(themeId) {
     totalCount: places.length,
     pendingCount: pendingPlaces.length,
     locatedCount: places.length - unlocatedPlaces.length,
-    // Undoing the pin of a place that has been deleted since would bring the place back.
     lastPin: placeById.has(lastPin?.placeBefore.id) ? lastPin : null,
     acceptLocation,
     undoLastPin,

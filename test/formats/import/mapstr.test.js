@@ -1,3 +1,4 @@
+import { deletePlaces, savePlace } from '../../../src/store/placeActions';
 import { createZip } from '../../support/createZip';
 import { getCollection } from '../../support/factories';
 import { createGeoJson, importFiles, joinLines } from '../../support/importing';
@@ -47,4 +48,46 @@ describe('Mapstr', () => {
 
     expect(noticeCodes).toEqual(['import/mapstr-csv-only']);
   });
+});
+
+describe("Mapstr's GeoJSON imported after its CSV", () => {
+  let app;
+  let place;
+
+  beforeEach(async () => {
+    ({ app, place } = await importFiles({ 'mapstr.csv': CSV }));
+  });
+
+  const importGeoJson = async (content = GEOJSON) =>
+    (await importFiles({ 'mapstr.geojson': content }, app)).places;
+
+  it('gives the places their positions', async () => {
+    expect(await importGeoJson()).toMatchObject([{ id: place.id, latitude: 48.5, rating: 4 }]);
+  });
+
+  it('leaves a place alone that the user has renamed and pinned nearby', async () => {
+    const changes = { name: 'The Anchor', latitude: 48.501, longitude: 2.5 };
+    await savePlace(app, { id: place.id, changes });
+
+    expect(await importGeoJson()).toMatchObject([changes]);
+  });
+
+  it('does not bring back a deleted place', async () => {
+    await deletePlaces(app, [place.id]);
+
+    expect(await importGeoJson()).toEqual([]);
+  });
+
+  it('adds a second branch at the same address', async () => {
+    const properties = { name: 'Anchor', address: '1 Quay', tags: TAGS };
+    const content = createGeoJson([[2.5, 48.5], properties], [[2.501, 48.5], properties]);
+
+    expect(await importGeoJson(content)).toHaveLength(2);
+  });
+});
+
+test("Mapstr's CSV imported after its GeoJSON adds nothing", async () => {
+  const { app } = await importFiles({ 'mapstr.geojson': GEOJSON });
+
+  expect((await importFiles({ 'mapstr.csv': CSV }, app)).addedCount).toBe(0);
 });

@@ -8,6 +8,7 @@ import { planThemes } from './planThemes';
  * @typedef {object} ImportPlan
  * @property {{id, name, icon, color, isNew, newFields: object[], places: object[],
  *   unlocatedCount: number}[]} themes Only those that gain a place.
+ * @property {object[]} pins The positions that places of the collection gain.
  * @property {object[]} duplicates Like `skipped` and `notices`, a list of `{code, itemName}`.
  * @property {object[]} skipped
  * @property {object[]} notices
@@ -21,7 +22,11 @@ import { planThemes } from './planThemes';
  */
 export async function createImportPlan(fileContent, { themeEntries, placeEntries }, scheduler) {
   const { candidates, skipped } = fileContent;
-  const { candidateById, duplicates } = await removeDuplicates(candidates, placeEntries, scheduler);
+  const { candidateById, pins, duplicates } = await removeDuplicates(
+    candidates,
+    placeEntries,
+    scheduler,
+  );
   const notices = [...fileContent.notices];
   const themes = [];
   const readColumn = createColumnReader(scheduler);
@@ -45,5 +50,5 @@ export async function createImportPlan(fileContent, { themeEntries, placeEntries
     const unlocatedCount = themeCandidates.filter(({ position }) => !position).length;
     themes.push({ ...theme, newFields: fields.newFields, places, unlocatedCount });
   }
-  return { themes, duplicates, skipped, notices };
+  return { themes, pins, duplicates, skipped, notices };
 }

@@ -1,40 +1,11 @@
 import { hasLocation } from '../../../domain/geo';
 import { canImportOver } from '../../../domain/importRules';
+import { LIMITS } from '../../../domain/limits';
 import { getNameKey } from '../../../domain/names';
+import { truncateText } from '../../../domain/truncateText';
 import { isLive } from '../../../domain/versions';
-import { WEB_LINK } from '../descriptions';
-import { deriveId } from './deriveId';
-
-// About one metre, which absorbs the rounding of different exporters.
-const STEPS_PER_DEGREE = 1e5;
-
-function getPositionKey({ latitude, longitude }) {
-  return `${Math.round(latitude * STEPS_PER_DEGREE)},${Math.round(longitude * STEPS_PER_DEGREE)}`;
-}
-
-/** Google's id of a place: decimal in starred places, hexadecimal in lists, and above 2^53. */
-function findGoogleCid(link) {
-  const cid =
-    /[?&](?:ludo)?cid=(\d+)/.exec(link)?.[1] ?? /.*0x\w+(?::|%3A)(0x[\da-f]+)/i.exec(link)?.[1];
-  const decimalCid = cid && BigInt(cid).toString();
-  return decimalCid === '0' ? undefined : decimalCid;
-}
-
-function getDuplicateKey(candidate) {
-  const { position, address, attributes, sourceLink, exportedId } = candidate;
-  if (sourceLink) return `google\n${findGoogleCid(sourceLink) ?? sourceLink}`;
-
-  let key = `${exportedId ?? ''}\n${getNameKey(candidate.name)}`;
-  const isLocated = position || address;
-  if (isLocated) key += `\n${position ? getPositionKey(position) : getNameKey(address)}`;
-  // A name alone does not tell two branches apart, so everything else has to agree.
-  else key += `\n${candidate.listName}\n${candidate.notes}`;
-
-  for (const { value } of attributes) {
-    if (!isLocated || WEB_LINK.test(value)) key += `\n${value}`;
-  }
-  return key;
-}
+import { createPlaceMatcher } from './createPlaceMatcher';
+import { derivePlaceId } from './duplicateKeys';
 
 export function getListName(candidate) {
   return candidate.listName || candidate.fallbackListName;
@@ -73,52 +44,17 @@ function mergeCandidates(kept, duplicate) {
   }
 }
 
-/** Returns a function that tells whether a live place has a candidate's name and whereabouts. */
-async function createContentMatcher(placeEntries, scheduler) {
-  const namesByKey = new Map();
-  const addName = (key, name) => {
-    if (namesByKey.has(key)) namesByKey.get(key).push(name);
-    else namesByKey.set(key, [name]);
-  };
-  await scheduler.forEach(placeEntries.values(), ({ place }) => {
-    if (!isLive(place)) return;
-    if (hasLocation(place)) addName(getPositionKey(place), place.name);
-    if (place.address) addName(place.address, place.name);
-  });
-
-  return function hasSameContent({ name, position, address, exportedId }) {
-    const exportedPlace = placeEntries.get(exportedId)?.place;
-    // A row that was copied in a spreadsheet to add a place still carries the original's id.
-    const isExportedPlace =
-      isLive(exportedPlace) &&
-      (position
-        ? getPositionKey(position) === getPositionKey(exportedPlace)
-        : name === exportedPlace.name);
-    if (isExportedPlace || namesByKey.size === 0) return isExportedPlace;
-    const names = namesByKey.get(position ? getPositionKey(position) : address) ?? [];
-    return names.some((otherName) => getNameKey(otherName) === getNameKey(name));
-  };
-}
-
-/**
- * Gives each candidate its id, merges those that share one, and sets aside those that the
- * collection has or had.
- *
- * @returns {Promise<{candidateById: Map<string, object>, duplicates: object[]}>}
- */
-export async function removeDuplicates(candidates, placeEntries, scheduler) {
-  const candidateById = new Map();
-  const duplicates = [];
-  const report = (code, { name, address }) => duplicates.push({ code, itemName: name || address });
-
+async function mergeRepetitions(candidates, scheduler, report) {
   // A list says more about a place than being starred does, so the list's theme wins.
   const isStarred = ({ origin }) => origin === 'takeoutStarred';
   const orderedCandidates = [
     ...candidates.filter((candidate) => !isStarred(candidate)),
     ...candidates.filter(isStarred),
   ];
+
+  const candidateById = new Map();
   await scheduler.forEach(orderedCandidates, (candidate) => {
-    const id = deriveId(getDuplicateKey(candidate));
+    const id = derivePlaceId(candidate);
     const kept = candidateById.get(id);
     if (!kept) {
       candidateById.set(id, candidate);
@@ -127,15 +63,37 @@ export async function removeDuplicates(candidates, placeEntries, scheduler) {
     mergeCandidates(kept, candidate);
     report('import/repeated', kept);
   });
+  return candidateById;
+}
 
-  if (placeEntries.size === 0) return { candidateById, duplicates };
-  const hasSameContent = await createContentMatcher(placeEntries, scheduler);
-  await scheduler.forEach(candidateById, ([id, candidate]) => {
-    const storedPlace = placeEntries.get(id)?.place;
-    const isPresent = isLive(storedPlace) || hasSameContent(candidate);
-    if (!isPresent && canImportOver(storedPlace)) return;
-    candidateById.delete(id);
-    report(isPresent ? 'import/already-present' : 'import/deleted-before', candidate);
+/**
+ * Gives each candidate its id, merges those that share one, and sets aside those that the
+ * collection has or had. `pins` are the positions that stored places lack, for `addPins`.
+ *
+ * @returns {Promise<{candidateById: Map<string, object>, pins: object[], duplicates: object[]}>}
+ */
+export async function removeDuplicates(candidates, placeEntries, scheduler) {
+  const candidateById = new Map();
+  const pinById = new Map();
+  const duplicates = [];
+  const report = (code, { name, address }) => duplicates.push({ code, itemName: name || address });
+
+  const mergedCandidates = await mergeRepetitions(candidates, scheduler, report);
+  const matchPlace = await createPlaceMatcher(mergedCandidates.values(), placeEntries, scheduler);
+
+  await scheduler.forEach(mergedCandidates, ([derivedId, candidate]) => {
+    const { id, place } = matchPlace(derivedId, candidate);
+    if (canImportOver(place)) {
+      candidateById.set(id, candidate);
+    } else if (!isLive(place)) {
+      report('import/deleted-before', candidate);
+    } else if (candidate.position && !hasLocation(place)) {
+      const address = truncateText(candidate.address, LIMITS.addressLength);
+      pinById.set(place.id, { id: place.id, ...candidate.position, address });
+      report('import/gains-location', candidate);
+    } else {
+      report('import/already-present', candidate);
+    }
   });
-  return { candidateById, duplicates };
+  return { candidateById, pins: [...pinById.values()], duplicates };
 }

@@ -1,16 +1,10 @@
 import { formatCoordinates } from '../../../domain/geo';
 import { LIMITS } from '../../../domain/limits';
+import { truncateText } from '../../../domain/truncateText';
 import { appendLabelledValues } from '../../../domain/valueTransfer';
 import { moveToNotes } from '../candidate';
 import { formatLink } from '../descriptions';
 import { getListName } from './duplicates';
-
-/** Shortens `text` to `maxLength` code points, which is what the schemas count. */
-export function truncateText(text, maxLength) {
-  if (text.length <= maxLength) return text;
-  const codePoints = [...text.slice(0, 2 * maxLength + 1)];
-  return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;
-}
 
 /** Replaces line breaks, tabs and other control characters with a space. */
 export function joinLines(text) {

@@ -1,10 +1,11 @@
 import { LIMITS } from '../../../domain/limits';
 import { getNameKey } from '../../../domain/names';
 import { DEFAULT_THEME_ICON, suggestThemeColor } from '../../../domain/themeAppearance';
+import { truncateText } from '../../../domain/truncateText';
 import { isLive } from '../../../domain/versions';
 import { deriveUsableId } from './deriveId';
 import { getListName } from './duplicates';
-import { joinLines, truncateText } from './planPlace';
+import { joinLines } from './planPlace';
 
 const ICON_PATTERNS = Object.entries({
   cafe: /caf[eé]|coffee|kaffee|\btea\b/i,
