@@ -8,6 +8,8 @@ import { devSettingsStore } from '../devSettingsStore';
 import { DevMenu } from '../menu/DevMenu';
 import { AutomationBridge } from './AutomationBridge';
 import { createPreviewServices } from './createPreviewServices';
+import { lockClippedViews } from './lockClippedViews';
+import { simulateFontScale } from './simulateFontScale';
 
 // Set by the script that drives the preview, or by hand in the browser's console.
 const conditions = (window.previewConditions ??= {});
@@ -17,8 +19,10 @@ async function startPreview() {
     host: '127.0.0.1',
     authPersistence: indexedDBLocalPersistence,
   });
-  const { isAutomated, identitySubject, signedOut } = conditions;
+  const { isAutomated, identitySubject, signedOut, fontScale = 1 } = conditions;
   if (identitySubject) devSettingsStore.setState({ identitySubject });
+  if (fontScale !== 1) simulateFontScale(fontScale);
+  lockClippedViews();
 
   function Root() {
     return (

@@ -4,13 +4,17 @@ import { openDevice } from '../scripts/support/openDevice.mjs';
 import { captureScreen } from './captureScreen.mjs';
 
 /** Drives one scene and writes its images. Returns the errors of the scene and of its pages. */
-export async function runScene(preview, scene, { outputDirectory, viewport, colorSchemes }) {
+export async function runScene(
+  preview,
+  scene,
+  { outputDirectory, viewport, fontScale, colorSchemes },
+) {
   const { name, collection = 'sample', conditions, run } = scene;
   const errors = [];
   const devices = [];
 
   async function addDevice(options) {
-    const device = await openDevice(preview, { viewport, errors, ...options });
+    const device = await openDevice(preview, { viewport, fontScale, errors, ...options });
     devices.push(device);
     return device;
   }

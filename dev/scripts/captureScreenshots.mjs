@@ -7,7 +7,7 @@ import { withPreview } from './support/withPreview.mjs';
 
 const USAGE =
   'Usage: npm run screenshots -- OUTPUT_DIRECTORY [--only PATTERN] [--size 390x844] ' +
-  '[--scheme light|dark] [--url URL]';
+  '[--scheme light|dark] [--font-scale 2] [--url URL]';
 const SCENE_DIRECTORY = new URL('../screenshots/scenes/', import.meta.url);
 const COLOR_SCHEMES = ['light', 'dark'];
 const WORKER_COUNT = 2;
@@ -24,17 +24,21 @@ function parseOptions() {
       only: { type: 'string', default: '' },
       size: { type: 'string', default: '390x844' },
       scheme: { type: 'string' },
+      'font-scale': { type: 'string', default: '1' },
       url: { type: 'string' },
     },
   });
   const size = /^(\d+)x(\d+)$/.exec(values.size);
   const colorSchemes = COLOR_SCHEMES.filter((name) => !values.scheme || name === values.scheme);
-  if (positionals.length !== 1 || !size || colorSchemes.length === 0) exitWithError(USAGE);
+  const fontScale = Number(values['font-scale']);
+  if (positionals.length !== 1 || !size || colorSchemes.length === 0 || !(fontScale > 0))
+    exitWithError(USAGE);
 
   return {
     outputDirectory: path.resolve(process.env.INIT_CWD ?? '.', positionals[0]),
     namePattern: new RegExp(values.only),
     viewport: { width: Number(size[1]), height: Number(size[2]) },
+    fontScale,
     colorSchemes,
     url: values.url,
   };

@@ -18,6 +18,7 @@ function isEmulatorUrl({ port }) {
 }
 
 function getSafeAreaInsets({ width, height }) {
+  if (height < 500) return { top: 0, bottom: 21, left: 47, right: 47 };
   if (width >= 700) return { top: 24, bottom: 20 };
   return height >= 800 ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 };
 }
@@ -31,10 +32,11 @@ function applyConditions(changes) {
     window.dispatchEvent(new Event(wasOnline ? 'offline' : 'online'));
 }
 
-async function createContext(browser, { viewport, location }) {
+async function createContext(browser, { viewport, fontScale, location }) {
   const context = await browser.newContext({
     viewport,
     deviceScaleFactor: 2,
+    isMobile: fontScale !== 1,
     locale: 'en-IE',
     timezoneId: 'Europe/Lisbon',
     geolocation: USER_POSITION,
@@ -75,6 +77,7 @@ function collectErrors(page, errors) {
 export async function openDevice(preview, options = {}) {
   const {
     viewport = { width: 390, height: 844 },
+    fontScale = 1,
     collection = 'empty',
     identitySubject = randomUUID(),
     errors = [],
@@ -87,7 +90,7 @@ export async function openDevice(preview, options = {}) {
     } = {},
   } = options;
 
-  const context = await createContext(preview.browser, { viewport, location });
+  const context = await createContext(preview.browser, { viewport, fontScale, location });
   const page = await context.newPage();
   const safeAreaInsets = getSafeAreaInsets(viewport);
   const session = await context.newCDPSession(page);
@@ -115,7 +118,7 @@ export async function openDevice(preview, options = {}) {
   }
 
   try {
-    await setConditions({ isAutomated: true, identitySubject, signedOut, noMapTiles });
+    await setConditions({ isAutomated: true, identitySubject, signedOut, noMapTiles, fontScale });
     await launchApp();
     if (collection !== 'empty')
       await page.evaluate((name) => window.preview.loadCollection(name), collection);
