@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { addPlace, addTheme, createTestApp, getCollection } from '../support/factories';
 import { openThemeForm } from '../support/navigation';
@@ -76,6 +77,17 @@ test('confirming the warning clears the values', async () => {
   await changePriceToNumber();
   await press('Clear and save');
   expect(getCollection(app).places[0].fieldValues).toMatchObject([{ value: null }]);
+});
+
+test('a new field keeps its label when the window is rotated', async () => {
+  const portraitWindow = Dimensions.get('window');
+  await press('Add field');
+  await enterText('Label', 'Terrace?');
+
+  act(() => Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } }));
+  act(() => Dimensions.set({ window: portraitWindow }));
+
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Terrace?');
 });
 
 test('closing with changes asks first', async () => {

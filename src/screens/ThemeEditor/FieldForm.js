@@ -11,14 +11,10 @@ import { FIELD_TYPES } from '../../domain/fieldValues';
 import { LIMITS } from '../../domain/limits';
 import { themeFieldsSchema } from '../../domain/schemas';
 
-export function FieldForm({ field, otherFields, onDone }) {
-  const [label, setLabel] = useState(field.label);
-  const [selectedType, setSelectedType] = useState(field.type);
+/** The owner holds `field`, because a resize between sheet and dialog mounts this form again. */
+export function FieldForm({ field, otherFields, onChange, onDone }) {
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { data, error } = themeFieldsSchema.safeParse([
-    ...otherFields,
-    { id: field.id, label, type: selectedType },
-  ]);
+  const { data, error } = themeFieldsSchema.safeParse([...otherFields, field]);
 
   function submitField() {
     setIsSubmitted(true);
@@ -30,11 +26,11 @@ export function FieldForm({ field, otherFields, onDone }) {
       <TextField
         label="Label"
         placeholder="Terrace?, Price, Website…"
-        value={label}
+        value={field.label}
         limit={LIMITS.fieldLabelLength}
         error={isSubmitted ? error?.issues[0].message : undefined}
         returnKeyType="done"
-        onChangeText={setLabel}
+        onChangeText={(label) => onChange({ ...field, label })}
       />
       <View style={styles.types}>
         <FieldLabel label="Type" />
@@ -43,8 +39,8 @@ export function FieldForm({ field, otherFields, onDone }) {
             <Tile
               key={type}
               {...FIELD_TYPE_OPTIONS[type]}
-              isSelected={type === selectedType}
-              onPress={() => setSelectedType(type)}
+              isSelected={type === field.type}
+              onPress={() => onChange({ ...field, type })}
               style={styles.tile}
             />
           ))}

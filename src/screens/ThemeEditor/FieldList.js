@@ -60,6 +60,7 @@ export function FieldList({ scrollRef }) {
           overDrag="vertical"
           dragActivationDelay={0}
           activeItemScale={1.02}
+          activeItemShadowOpacity={0}
           inactiveItemOpacity={1}
           scrollableRef={scrollRef}
           onDragStart={() => haptics.playImpact()}
@@ -80,6 +81,7 @@ export function FieldList({ scrollRef }) {
       <FieldSheet
         field={editedField}
         fields={fields}
+        onChange={setEditedField}
         onDone={applyField}
         onClose={() => setEditedField(null)}
       />

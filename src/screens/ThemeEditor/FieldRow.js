@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Sortable, { useItemContext } from 'react-native-sortables';
 
 import { Icon } from '../../components/primitives/Icon';
 import { IconButton } from '../../components/primitives/IconButton';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
+import { SHADOWS } from '../../design/colors';
 import { LAYOUT, RADII, SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
 import { FIELD_TYPE_OPTIONS } from '../../domain/fieldTypes';
@@ -12,6 +14,8 @@ import { FIELD_TYPE_OPTIONS } from '../../domain/fieldTypes';
 /** `onMoveUp` and `onMoveDown` reorder without dragging, and are null at the ends of the list. */
 export function FieldRow({ field, onPress, onRemove, onMoveUp, onMoveDown }) {
   const styles = useStyles(createStyles);
+  const { activationAnimationProgress } = useItemContext();
+  const liftStyle = useAnimatedStyle(() => ({ opacity: activationAnimationProgress.get() }));
   const typeLabel = FIELD_TYPE_OPTIONS[field.type].label;
   const moveActions = [
     onMoveUp && { name: 'moveUp', label: 'Move up' },
@@ -25,6 +29,7 @@ export function FieldRow({ field, onPress, onRemove, onMoveUp, onMoveDown }) {
 
   return (
     <View style={styles.row}>
+      <Animated.View style={[styles.raisedSurface, liftStyle]} />
       <Sortable.Handle>
         <View style={styles.handle}>
           <Icon name="reorder-two-outline" color="textMuted" />
@@ -63,6 +68,14 @@ function createStyles(colors) {
       paddingHorizontal: SPACING.xxs,
       borderRadius: RADII.medium,
       backgroundColor: colors.surface,
+    },
+    raisedSurface: {
+      position: 'absolute',
+      inset: 0,
+      pointerEvents: 'none',
+      borderRadius: RADII.medium,
+      backgroundColor: colors.surfaceRaised,
+      boxShadow: SHADOWS.floating,
     },
     handle: {
       width: LAYOUT.minTargetSize,
