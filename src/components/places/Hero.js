@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { withAlpha } from '../../design/colorUtils';
 import { useColors } from '../../design/useColors';
 import { Touchable } from '../primitives/Touchable';
+import { GradientHero } from './GradientHero';
 import { PhotoGrid } from './PhotoGrid';
 import { PlacePhoto } from './PlacePhoto';
+import { StatusBarScrim } from './StatusBarScrim';
 
 const MAX_FADE_HEIGHT = 200;
 // The fade is nearly opaque from here down, which keeps the overlapping title legible.
@@ -13,11 +15,14 @@ const OPAQUE_FADE_HEIGHT = 64;
 
 /**
  * A full-bleed image that fades into the background. It shows a PhotoGrid when given `photos`, and
- * otherwise `photo`. With `onPress` it is a control named `label`. `children` lie on top.
+ * otherwise `photo`. With `onPress` it is a control named `label`. Without a photo it is a
+ * GradientHero.
  */
-export function Hero({ height, theme, photo, photos, label, onPress, children }) {
+export function Hero({ height, theme, photo, photos, label, onPress }) {
   const colors = useColors();
   const fadeHeight = Math.min(MAX_FADE_HEIGHT, height * 0.55);
+
+  if (photos ? photos.length === 0 : !photo) return <GradientHero height={height} theme={theme} />;
 
   const content = (
     <>
@@ -37,10 +42,7 @@ export function Hero({ height, theme, photo, photos, label, onPress, children })
           style={styles.image}
         />
       )}
-      <LinearGradient
-        colors={[withAlpha(colors.imageScrim, 0.45), withAlpha(colors.imageScrim, 0)]}
-        style={styles.scrim}
-      />
+      <StatusBarScrim />
       <LinearGradient
         // A fade from 'transparent' would pass through black on iOS.
         colors={[
@@ -51,7 +53,6 @@ export function Hero({ height, theme, photo, photos, label, onPress, children })
         locations={[0, Math.max(1 - OPAQUE_FADE_HEIGHT / fadeHeight, 0), 1]}
         style={[styles.fade, { height: fadeHeight }]}
       />
-      {children}
     </>
   );
 
@@ -66,6 +67,5 @@ export function Hero({ height, theme, photo, photos, label, onPress, children })
 
 const styles = StyleSheet.create({
   image: { flex: 1 },
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 96 },
   fade: { position: 'absolute', bottom: 0, left: 0, right: 0 },
 });

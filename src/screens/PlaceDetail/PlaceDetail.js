@@ -73,7 +73,7 @@ export function PlaceDetail({ place, onDelete }) {
         <Hero
           height={heroHeight}
           theme={theme}
-          photo={place.photo}
+          photo={photoUri ? place.photo : null}
           label="View photo"
           onPress={photoUri ? () => setOpenOverlay('photo') : undefined}
         />
@@ -120,6 +120,7 @@ export function PlaceDetail({ place, onDelete }) {
 
       <ActionSheet
         isOpen={openOverlay === 'menu'}
+        overline="Place"
         title={place.name}
         actions={menuActions}
         onClose={closeOverlay}

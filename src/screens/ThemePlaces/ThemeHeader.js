@@ -4,7 +4,7 @@ import { Hero } from '../../components/places/Hero';
 import { ContentColumn } from '../../components/primitives/ContentColumn';
 import { Text } from '../../components/primitives/Text';
 import { ThemeIcon } from '../../components/themes/ThemeIcon';
-import { SPACING } from '../../design/spacing';
+import { LAYOUT, SPACING } from '../../design/spacing';
 import { formatCount } from '../../domain/counts';
 import { UNSORTED_THEME } from '../../store/collectionViews';
 
@@ -33,6 +33,6 @@ export function ThemeHeader({ theme, placeCount, photos, height }) {
 }
 
 const styles = StyleSheet.create({
-  titles: { marginTop: -40, gap: SPACING.sm, paddingBottom: SPACING.md },
+  titles: { marginTop: -LAYOUT.heroTitleOverlap, gap: SPACING.sm, paddingBottom: SPACING.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });
