@@ -22,7 +22,7 @@ export function RejectedRecords() {
         message={`The cloud didn’t accept your changes to ${formatNames(names)}. They are saved on this device.`}
       />
       <Button
-        label="Retry"
+        label="Try again"
         variant="outline"
         size="small"
         onPress={() => runTask('retry', () => retryRejectedRecords(app))}

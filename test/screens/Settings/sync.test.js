@@ -127,7 +127,7 @@ test('uploads a rejected place on retry', async () => {
   await signIn();
   server.refusedIds.clear();
 
-  await press('Retry');
+  await press('Try again');
   await runSync();
 
   expect(screen.getByText('Synced')).toBeOnTheScreen();
