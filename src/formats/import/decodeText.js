@@ -24,6 +24,12 @@ function findBinaryErrorCode(bytes, fileName) {
   return hasAlternatingZeros ? 'import/utf-16' : 'import/unknown-format';
 }
 
+// Searching for a string is native, whereas a pattern over megabytes would be one long task.
+function normalizeLineEnds(fileText) {
+  const text = fileText.replaceAll('\r\n', '\n');
+  return text.includes('\r') ? text.replace(/\r+\n|\r/g, '\n') : text;
+}
+
 /** Decodes UTF-8 and normalizes line ends. Any other encoding is refused, never guessed. */
 export async function decodeText(bytes, { fileName, scheduler }) {
   const errorCode = findBinaryErrorCode(bytes, fileName);
@@ -40,5 +46,5 @@ export async function decodeText(bytes, { fileName, scheduler }) {
     }
     await scheduler.yieldIfDue();
   }
-  return text.replace(/\r+\n|\r/g, '\n');
+  return normalizeLineEnds(text);
 }
