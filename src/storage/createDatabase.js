@@ -7,6 +7,7 @@ import { Transaction } from './transaction';
 const DEFAULT_METADATA = {
   deviceId: null,
   photoQuality: 'high',
+  sortOrderByThemeId: {},
   // Null while sync is off.
   signedInUid: null,
   // The account that the SyncRecords and the cursor describe. Null until the first sync.

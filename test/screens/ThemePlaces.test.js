@@ -35,6 +35,15 @@ test('places are listed newest first', async () => {
   expect(listRowNames()).toEqual(['Unpinned', 'Near', 'Far']);
 });
 
+test('a theme remembers its sort order across a restart', async () => {
+  const { services } = await renderCafes();
+  await press('Sort by name');
+  screen.unmount();
+  await renderApp(services);
+  await openTheme('Cafés');
+  expect(listRowNames()).toEqual(['Far', 'Near', 'Unpinned']);
+});
+
 test('no distance is shown while the location is unknown', async () => {
   await renderCafes();
   expect(screen.queryByText(/km/)).toBeNull();

@@ -33,7 +33,7 @@ export function ThemePlaces({ theme, places }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const getDistanceText = useDistanceText();
-  const { listedPlaces, order, setOrder, filter, setFilter } = usePlaceList(places, theme.fields);
+  const { listedPlaces, order, setOrder, filter, setFilter } = usePlaceList(places, theme);
   const selection = useSelection(listedPlaces);
   const { isSelecting, selectedIds, togglePlace } = selection;
   const [openSheet, setOpenSheet] = useState(null);
