@@ -23,13 +23,20 @@ export function isValidFieldValue(value, type) {
   return VALUE_SCHEMAS[type].safeParse(value).success;
 }
 
+/** "3.50" is the number 3.5, whereas the zeros of "007" belong to a code. */
+function removeTrailingZeros(value) {
+  return typeof value === 'string' && /^-?\d+\.\d+$/.test(value)
+    ? value.replace(/\.?0+$/, '')
+    : value;
+}
+
 /** Returns `value` as a field of `type` holds it, or null if that would lose or invent meaning. */
 export function convertFieldValue(value, type) {
   if (type === 'text' && typeof value === 'number') return String(value);
   if (value === null || isValidFieldValue(value, type)) return value;
 
   const number = Number(value);
-  const isExactNumber = Number.isFinite(number) && String(number) === value;
+  const isExactNumber = Number.isFinite(number) && String(number) === removeTrailingZeros(value);
   return type === 'number' && isExactNumber ? number : null;
 }
 

@@ -5,7 +5,7 @@ import { themeFieldsSchema } from '../domain/schemas';
 import { isLive, pickChanges } from '../domain/versions';
 import { movePlaces } from './moveActions';
 import { deletePlaces, writeFieldValues } from './placeActions';
-import { selectThemePlaces } from './selectors';
+import { selectFields, selectThemePlaces } from './selectors';
 
 export function assertThemeCapacity({ collectionStore }, addedCount) {
   const themeCount = collectionStore.getState().themes.length + addedCount;
@@ -41,28 +41,49 @@ function writeFields(transaction, themeId, fields, originalFields) {
   }
 }
 
-/** Lists the values of `theme`'s places that a change of field types converts or clears. */
-function listValueConversions(collection, theme) {
-  const storedFields = collection.themeById.get(theme.id)?.fields ?? [];
+/** Lists the values that a change of `theme`'s field types converts or clears. */
+function listValueConversions({ collectionStore, database }, theme) {
+  const storedFields = selectFields(collectionStore.getState(), theme.id);
   const conversions = [];
 
   for (const { id, type } of theme.fields) {
     const storedField = storedFields.find((field) => field.id === id);
     if (!storedField || storedField.type === type) continue;
 
-    for (const place of selectThemePlaces(collection, theme.id)) {
-      const storedValue = readFieldValue(place.fieldValues, storedField);
+    for (const { place, fieldValues } of database.getSnapshot().placeEntries.values()) {
+      if (place?.themeId !== theme.id) continue;
+      const storedValue = readFieldValue(fieldValues, storedField);
       const value = convertFieldValue(storedValue, type);
-      if (value !== storedValue) conversions.push({ placeId: place.id, fieldId: id, value });
+      // A deleted place is converted for its restore, but no warning covers clearing it.
+      if (value === storedValue || (value === null && place.deleted)) continue;
+      conversions.push({ placeId: place.id, fieldId: id, value });
     }
   }
   return conversions;
 }
 
-/** Returns how many values saving `theme` would clear, because they don't fit a new field type. */
-export function countClearedValues({ collectionStore }, theme) {
-  const conversions = listValueConversions(collectionStore.getState(), theme);
-  return conversions.filter(({ value }) => value === null).length;
+/**
+ * Describes the values that saving `theme` would take from its places, or returns null if none.
+ *
+ * @returns `clearedCount` values don't fit a new field type, and `removedCount` values are in the
+ *   removed fields that `removedLabels` names.
+ */
+export function getValueLoss(app, theme, originalTheme) {
+  const places = selectThemePlaces(app.collectionStore.getState(), theme.id);
+  const clearedCount = listValueConversions(app, theme).filter(
+    ({ value }) => value === null,
+  ).length;
+  const valueLoss = { clearedCount, removedCount: 0, removedLabels: [] };
+
+  for (const field of originalTheme?.fields ?? []) {
+    if (theme.fields.some(({ id }) => id === field.id)) continue;
+    const valueCount = places.filter(
+      ({ fieldValues }) => readFieldValue(fieldValues, field) !== null,
+    ).length;
+    valueLoss.removedCount += valueCount;
+    if (valueCount > 0) valueLoss.removedLabels.push(field.label);
+  }
+  return clearedCount + valueLoss.removedCount > 0 ? valueLoss : null;
 }
 
 /** The transaction step of `saveTheme`, without its limits and value conversions. */
@@ -91,7 +112,7 @@ export async function saveTheme(app, theme, originalTheme = null) {
     assertThemeCapacity(app, isLive(transaction.getRecord('theme', theme)) ? 0 : 1);
     writeTheme(transaction, theme, originalTheme);
     const fields = transaction.getEntry('themeEntries', theme.id).fieldDefs.filter(isLive);
-    return listValueConversions(app.collectionStore.getState(), { id: theme.id, fields });
+    return listValueConversions(app, { id: theme.id, fields });
   });
 
   // Values go second: if this step is interrupted, they are hidden and not lost.

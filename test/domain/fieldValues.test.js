@@ -39,6 +39,8 @@ test('a link without a scheme is refused with the specified message', () => {
 test.each([
   [4.5, 'text', '4.5'],
   ['12', 'number', 12],
+  ['3.50', 'number', 3.5],
+  ['100.00', 'number', 100],
   ['https://example.com', 'text', 'https://example.com'],
   ['007', 'number', null],
   ['cheap', 'number', null],

@@ -61,9 +61,23 @@ test('"Move down" reorders the fields without dragging', async () => {
   expect(listLabels()).toEqual(['Website', 'Price']);
 });
 
-test('a removed field is gone after saving', async () => {
+test('a field without values is removed without a warning', async () => {
+  await press('Remove Website');
+  await press('Save changes');
+  expect(listLabels()).toEqual(['Price']);
+});
+
+test('removing a field with values warns before it saves', async () => {
   await press('Remove Price');
   await press('Save changes');
+  expect(screen.getByText('1 value that you entered will no longer be shown.')).toBeOnTheScreen();
+  expect(listLabels()).toEqual(['Price', 'Website']);
+});
+
+test('a removed field is gone after confirming the warning', async () => {
+  await press('Remove Price');
+  await press('Save changes');
+  await press('Remove and save');
   expect(listLabels()).toEqual(['Website']);
 });
 

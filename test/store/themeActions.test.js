@@ -2,7 +2,7 @@ import { readFieldValues } from '../../src/domain/fieldValues';
 import { deletePlaces } from '../../src/store/placeActions';
 import { restorePlaces, restoreTheme } from '../../src/store/restoreActions';
 import { selectListedThemes } from '../../src/store/selectors';
-import { countClearedValues, deleteTheme, saveTheme } from '../../src/store/themeActions';
+import { deleteTheme, getValueLoss, saveTheme } from '../../src/store/themeActions';
 import { addPlace, addTheme, createTestApp, getCollection, getPlace } from '../support/factories';
 
 let app;
@@ -68,7 +68,15 @@ describe('saveTheme', () => {
     await addPlace(app, theme, { values: { Price: 'cheap' } });
     await addPlace(app, theme, { values: { Price: '12' } });
     await addPlace(app, theme);
-    expect(countClearedValues(app, changePriceType('number'))).toBe(1);
+    expect(getValueLoss(app, changePriceType('number'), theme).clearedCount).toBe(1);
+  });
+
+  test('a type change also converts the value of a place that is restored later', async () => {
+    const place = await addPlace(app, theme, { values: { Price: '12' } });
+    await deletePlaces(app, [place.id]);
+    await saveTheme(app, changePriceType('number'), theme);
+    await restorePlaces(app, [place.id]);
+    expect(listValues(place)).toEqual([12]);
   });
 
   test('a type change converts the values that fit', async () => {

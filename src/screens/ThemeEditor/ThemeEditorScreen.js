@@ -12,18 +12,18 @@ import { Button } from '../../components/primitives/Button';
 import { Screen } from '../../components/primitives/Screen';
 import { DeleteThemeSheet } from '../../components/themes/DeleteThemeSheet';
 import { SPACING } from '../../design/spacing';
-import { formatCount } from '../../domain/counts';
 import { LIMITS } from '../../domain/limits';
 import { ColorPicker } from './ColorPicker';
 import { FieldList } from './FieldList';
 import { IconPicker } from './IconPicker';
 import { ThemePreview } from './ThemePreview';
 import { useThemeEditor } from './useThemeEditor';
+import { ValueLossDialog } from './ValueLossDialog';
 
 /** Edits `themeId`, or creates a theme. With `isForPlace`, the place editor below selects it. */
 export function ThemeEditorScreen({ navigation, route }) {
   const editor = useThemeEditor(route.params ?? {});
-  const { form, originalTheme, clearedValueCount } = editor;
+  const { form, originalTheme } = editor;
   const scrollRef = useAnimatedRef();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
@@ -68,15 +68,7 @@ export function ThemeEditorScreen({ navigation, route }) {
         onPress={editor.submitForm}
       />
 
-      <ConfirmDialog
-        isOpen={clearedValueCount > 0}
-        title="Change the field’s type?"
-        message={`${formatCount(clearedValueCount, 'value doesn’t', 'values don’t')} fit the new type and will be cleared.`}
-        confirmLabel="Clear and save"
-        cancelLabel="Keep editing"
-        onConfirm={editor.confirmClearing}
-        onCancel={editor.cancelClearing}
-      />
+      <ValueLossDialog {...editor.valueLossDialogProps} />
       <ConfirmDialog {...editor.discardDialogProps} />
       <DeleteThemeSheet
         theme={isDeleteSheetOpen ? originalTheme : null}

@@ -8,7 +8,7 @@ import { DEFAULT_THEME_ICON, suggestThemeColor } from '../../domain/themeAppeara
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSaveAction } from '../../hooks/useSaveAction';
 import { useApp } from '../../store/AppContext';
-import { countClearedValues, saveTheme } from '../../store/themeActions';
+import { getValueLoss, saveTheme } from '../../store/themeActions';
 
 const formSchema = themeSchema
   .pick({ id: true, name: true, icon: true, color: true })
@@ -38,7 +38,7 @@ export function useThemeEditor({ themeId, isForPlace }) {
   const [{ originalTheme, defaultValues }] = useState(() => createInitialState(app, themeId));
   const form = useForm({ defaultValues, resolver: zodResolver(formSchema) });
   const { dialogProps, disableGuard } = useDiscardGuard(form.formState.isDirty);
-  const [clearedValueCount, setClearedValueCount] = useState(0);
+  const [valueLoss, setValueLoss] = useState(null);
 
   const { runSave, isSaving, errorMessage } = useSaveAction(async (theme) => {
     await saveTheme(app, theme, originalTheme);
@@ -47,14 +47,14 @@ export function useThemeEditor({ themeId, isForPlace }) {
     else navigation.goBack();
   });
 
-  function saveUnlessClearing(theme) {
-    const valueCount = countClearedValues(app, theme);
-    setClearedValueCount(valueCount);
-    if (valueCount === 0) runSave(theme);
+  function saveUnlessValuesAreLost(theme) {
+    const nextValueLoss = getValueLoss(app, theme, originalTheme);
+    setValueLoss(nextValueLoss);
+    if (!nextValueLoss) runSave(theme);
   }
 
-  function confirmClearing() {
-    setClearedValueCount(0);
+  function confirmValueLoss() {
+    setValueLoss(null);
     form.handleSubmit(runSave)();
   }
 
@@ -63,10 +63,12 @@ export function useThemeEditor({ themeId, isForPlace }) {
     originalTheme,
     isSaving,
     errorMessage: form.formState.errors.fields?.message ?? errorMessage,
-    submitForm: form.handleSubmit(saveUnlessClearing),
-    clearedValueCount,
-    confirmClearing,
-    cancelClearing: () => setClearedValueCount(0),
+    submitForm: form.handleSubmit(saveUnlessValuesAreLost),
+    valueLossDialogProps: {
+      valueLoss,
+      onConfirm: confirmValueLoss,
+      onCancel: () => setValueLoss(null),
+    },
     discardDialogProps: dialogProps,
     disableGuard,
   };
