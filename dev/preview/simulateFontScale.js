@@ -16,14 +16,17 @@ export function simulateFontScale(fontScale) {
   Dimensions.get('window').fontScale = fontScale;
   Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
 
-  // As on a phone, `display` text and tab labels have a limit, and icons and drawings do not scale.
+  // The texts with a `maxFontSizeMultiplier`: `display`, tab labels and navigation bar titles.
+  const cappedSelectors = [
+    findFontSelector(FONTS.extraBold),
+    `[role='tab'] ${findFontSelector(FONTS.monoMedium)}`,
+    `:has(> [aria-label='Back'], > [aria-label='Close']) + [role='heading']`,
+  ];
   const cappedScale = Math.min(fontScale, CAPPED_FONT_SCALE);
   const style = document.createElement('style');
   style.textContent = `
     body { text-size-adjust: ${fontScale * 100}% }
-    ${findFontSelector(FONTS.extraBold)}, [role='tab'] ${findFontSelector(FONTS.monoMedium)} {
-      text-size-adjust: ${cappedScale * 100}%
-    }
-    svg, [style*='ionicons'], #system-bars { text-size-adjust: 100% }`;
+    ${cappedSelectors.join()} { text-size-adjust: ${cappedScale * 100}% }
+    svg, [style*='ionicons'], [data-testid='map'], #system-bars { text-size-adjust: 100% }`;
   document.head.append(style);
 }

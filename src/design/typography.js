@@ -31,5 +31,5 @@ export const TYPOGRAPHY = {
   tabLabel: { ...createVariant(FONTS.monoMedium, 11, 14, 0.8), textTransform: 'uppercase' },
 };
 
-/** The font scale limit of the tab bar and of `display`. All other text scales freely. */
+/** The font scale limit of the tab bar, the navigation bar and `display`. All other text scales freely. */
 export const CAPPED_FONT_SCALE = 1.3;

@@ -4,6 +4,7 @@ import { withAlpha } from '../../design/colorUtils';
 import { RADII, SPACING } from '../../design/spacing';
 import { useColors } from '../../design/useColors';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Button } from '../primitives/Button';
 import { ColorDot } from '../primitives/ColorDot';
 import { Icon } from '../primitives/Icon';
@@ -20,6 +21,7 @@ const TONES = {
 export function Banner({ message, tone = 'warning', icon, action, style }) {
   const colors = useColors();
   const { color, fill } = TONES[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(message);
 
   return (
@@ -35,10 +37,19 @@ export function Banner({ message, tone = 'warning', icon, action, style }) {
       ) : (
         <ColorDot color={colors[color]} size={7} />
       )}
-      <Text variant="caption" color={color} style={styles.message}>
-        {message}
-      </Text>
-      {action ? <Button variant="text" size="small" style={styles.action} {...action} /> : null}
+      <View style={[styles.body, !isLargeText && styles.row]}>
+        <Text variant="caption" color={color} style={styles.message}>
+          {message}
+        </Text>
+        {action ? (
+          <Button
+            variant="text"
+            size="small"
+            style={isLargeText ? styles.actionBelow : styles.actionBeside}
+            {...action}
+          />
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -52,6 +63,14 @@ const styles = StyleSheet.create({
     borderRadius: RADII.medium,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
-  action: { maxWidth: '40%' },
+  body: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.md },
+  actionBeside: { maxWidth: '45%' },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -SPACING.md },
 });

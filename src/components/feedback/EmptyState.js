@@ -2,11 +2,17 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 
 import { SPACING } from '../../design/spacing';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Button } from '../primitives/Button';
 import { Text } from '../primitives/Text';
 import { StateIllustration } from './StateIllustration';
 
 const COMPACT_WINDOW_HEIGHT = 700;
+
+/** Ties a short last word to the one before it, so that it never stands alone on a line. */
+function bindLastWord(text) {
+  return text.replace(/ (\S{1,10})$/, '\u00A0$1');
+}
 
 /**
  * An empty, error or success state (`tone`). It fills its parent and scrolls, unless `isInline`,
@@ -23,9 +29,12 @@ export function EmptyState({
   isInline = false,
   children,
 }) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || isInline;
+  const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || isInline || isLargeText;
   const isError = tone === 'error';
-  const lastWordIndex = title.lastIndexOf(' ') + 1;
+  // Two enlarged words may not fit on one line.
+  const titleText = isLargeText ? title : bindLastWord(title);
+  const lastWordIndex = titleText.search(/\S*$/);
   useAnnouncement(tone === 'empty' ? null : [title, message].filter(Boolean).join('. '));
 
   const content = (
@@ -37,15 +46,20 @@ export function EmptyState({
             {overline}
           </Text>
         ) : null}
-        <Text role="heading" variant="titleLarge" align="center" style={styles.title}>
-          {title.slice(0, lastWordIndex)}
-          <Text variant="titleLarge" color={isError ? 'danger' : 'highlightText'}>
-            {title.slice(lastWordIndex)}
+        <Text
+          role="heading"
+          variant="titleLarge"
+          align="center"
+          style={!isLargeText && styles.title}
+        >
+          {titleText.slice(0, lastWordIndex)}
+          <Text variant="titleLarge" color={isError ? 'danger' : 'highlightText'} align="center">
+            {titleText.slice(lastWordIndex)}
           </Text>
         </Text>
         {message ? (
           <Text color="textSecondary" align="center" style={styles.message}>
-            {message}
+            {bindLastWord(message)}
           </Text>
         ) : null}
       </View>
@@ -69,7 +83,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  centered: { flexGrow: 1, justifyContent: 'center' },
+  centered: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xl },
   content: {
     alignItems: 'center',
     gap: SPACING.huge,

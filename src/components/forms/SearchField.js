@@ -32,7 +32,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, !value && styles.emptyInput]}
         {...inputProps}
       />
       {value ? (
@@ -62,5 +62,6 @@ function createStyles(colors) {
     },
     floating: { backgroundColor: colors.surfaceRaised, boxShadow: SHADOWS.floating },
     input: { flex: 1, minHeight: LAYOUT.minTargetSize, paddingVertical: 0 },
+    emptyInput: { marginEnd: 16 },
   });
 }

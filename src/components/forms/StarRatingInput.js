@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../design/spacing';
 import { LIMITS } from '../../domain/limits';
 import { STAR_VALUES, describeRating } from '../places/ratings';
 import { Star } from '../places/Star';
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.xs,
   },
   // Aligns the first glyph, not its cell, with the gutter.
   stars: { flexDirection: 'row', marginStart: -7 },

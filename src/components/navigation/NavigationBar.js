@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, createTransition } from '../../design/motion';
 import { LAYOUT, SPACING } from '../../design/spacing';
+import { CAPPED_FONT_SCALE } from '../../design/typography';
 import { useStyles } from '../../design/useStyles';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
@@ -63,6 +64,7 @@ export function NavigationBar({
             variant="heading"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={CAPPED_FONT_SCALE}
             style={styles.title}
           >
             {title}

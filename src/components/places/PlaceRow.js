@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -25,6 +26,7 @@ function PlaceRowView({
   style,
 }) {
   const styles = useStyles(createStyles);
+  const lineCount = useIsLargeText() ? 2 : 1;
   const isSelectable = isSelected !== undefined;
 
   return (
@@ -40,7 +42,7 @@ function PlaceRowView({
       >
         <Thumbnail photo={place.photo} theme={theme} />
         <View style={styles.texts}>
-          <HighlightedText segments={nameSegments} variant="subheading" numberOfLines={1} />
+          <HighlightedText segments={nameSegments} variant="subheading" numberOfLines={lineCount} />
           <View style={styles.metadata}>
             <StarRating rating={place.rating} />
             {distanceText ? (
@@ -53,11 +55,11 @@ function PlaceRowView({
               segments={excerpt.segments}
               variant="caption"
               color="textMuted"
-              numberOfLines={1}
+              numberOfLines={lineCount}
             />
           ) : null}
           {!excerpt && caption ? (
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
               {caption}
             </Text>
           ) : null}

@@ -50,7 +50,7 @@ function createStyles(colors) {
   return StyleSheet.create({
     section: { padding: LAYOUT.gutter, gap: SPACING.lg },
     divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
-    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-    titles: { flex: 1, gap: SPACING.xxs },
+    header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+    titles: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
   });
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT, SPACING } from '../../design/spacing';
 import { formatCount } from '../../domain/counts';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { PhotoGrid } from '../places/PhotoGrid';
 import { Card } from '../primitives/Card';
 import { IconButton } from '../primitives/IconButton';
@@ -20,6 +21,7 @@ function ThemeCardView({
   onMorePress,
   style,
 }) {
+  const isLargeText = useIsLargeText();
   const countText = formatCount(placeCount, 'place');
   const coverStyle = photos.length > 0 || hasFixedAspectRatio ? styles.cover : styles.shortCover;
 
@@ -39,9 +41,9 @@ function ThemeCardView({
           style={coverStyle}
         />
         <View style={styles.body}>
-          <ThemeIcon theme={theme} />
+          {isLargeText ? null : <ThemeIcon theme={theme} />}
           <View style={styles.texts}>
-            <Text variant="heading" numberOfLines={1}>
+            <Text variant="heading" numberOfLines={isLargeText ? 2 : 1}>
               {theme.name}
             </Text>
             <Text variant="label" color="textMuted">

@@ -16,7 +16,7 @@ export function SuggestionRow({ icon, title, caption, isLoading, hasDivider, onP
     <>
       {isLoading ? <Spinner /> : <Icon name={icon} color={onPress ? 'accentIcon' : 'textMuted'} />}
       <View style={styles.texts}>
-        <Text variant="subheading" numberOfLines={onPress ? 1 : undefined}>
+        <Text variant="subheading" numberOfLines={onPress ? 2 : undefined}>
           {title}
         </Text>
         {caption ? (

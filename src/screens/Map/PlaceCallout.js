@@ -10,6 +10,7 @@ import { Touchable } from '../../components/primitives/Touchable';
 import { SPACING } from '../../design/spacing';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDistanceText } from '../../hooks/useDistanceText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useCollection } from '../../store/AppContext';
 import { selectPlaceTheme } from '../../store/selectors';
 import { MapCard } from './MapCard';
@@ -17,6 +18,7 @@ import { MapCard } from './MapCard';
 export function PlaceCallout({ place, onPress }) {
   const theme = useCollection((collection) => selectPlaceTheme(collection, place));
   const distanceText = useDistanceText()(place);
+  const isLargeText = useIsLargeText();
   const label = [place.name, describeRating(place.rating), theme.name, distanceText]
     .filter(Boolean)
     .join(', ');
@@ -25,7 +27,7 @@ export function PlaceCallout({ place, onPress }) {
   return (
     <MapCard isPadded={false}>
       <Touchable label={label} onPress={() => onPress(place)} style={styles.callout}>
-        <Thumbnail photo={place.photo} theme={theme} size={84} />
+        {isLargeText ? null : <Thumbnail photo={place.photo} theme={theme} size={84} />}
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2}>
             {place.name}

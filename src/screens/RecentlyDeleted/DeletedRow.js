@@ -10,6 +10,7 @@ import { Touchable } from '../../components/primitives/Touchable';
 import { ThemeIcon } from '../../components/themes/ThemeIcon';
 import { SPACING } from '../../design/spacing';
 import { formatCount } from '../../domain/counts';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const IMAGE_SIZE = 44;
 const URGENT_DAYS_LEFT = 3;
@@ -26,7 +27,9 @@ export function DeletedRow({ row, isRestoring, onRestore, onToggle }) {
   const caption = getCaption(row);
   const daysLeftText = `${formatCount(daysLeft, 'day')} left`;
   const label = `${name}, ${caption}, ${daysLeftText}`;
+  const isLargeText = useIsLargeText();
   const isExpandable = placeItems?.length > 0;
+  const summaryStyle = [styles.summary, !isLargeText && styles.filler];
 
   const summary = (
     <>
@@ -70,18 +73,18 @@ export function DeletedRow({ row, isRestoring, onRestore, onToggle }) {
   return (
     <ContentColumn>
       <View style={isNested && styles.nested}>
-        <View style={styles.row}>
+        <View style={!isLargeText && styles.row}>
           {isExpandable ? (
             <Touchable
               label={label}
               aria-expanded={isExpanded}
               onPress={onToggle}
-              style={styles.summary}
+              style={summaryStyle}
             >
               {summary}
             </Touchable>
           ) : (
-            <View accessible aria-label={label} style={styles.summary}>
+            <View accessible aria-label={label} style={summaryStyle}>
               {summary}
             </View>
           )}
@@ -92,6 +95,7 @@ export function DeletedRow({ row, isRestoring, onRestore, onToggle }) {
             size="small"
             isLoading={isRestoring}
             onPress={onRestore}
+            style={isLargeText && styles.buttonBelow}
           />
         </View>
         <Divider />
@@ -103,13 +107,18 @@ export function DeletedRow({ row, isRestoring, onRestore, onToggle }) {
 const styles = StyleSheet.create({
   nested: { marginLeft: SPACING.xl },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  buttonBelow: {
+    alignSelf: 'flex-start',
+    marginStart: IMAGE_SIZE + SPACING.lg,
+    marginBottom: SPACING.lg,
+  },
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,
     paddingVertical: SPACING.lg,
   },
+  filler: { flex: 1 },
   texts: { flex: 1, gap: 2 },
   captionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
   caption: { flexShrink: 1 },

@@ -14,7 +14,7 @@ export function FilterBar({ listedCount, placeCount, filter, fields, onPress, ..
     <View {...viewProps}>
       <ContentColumn>
         <View style={styles.row}>
-          <Text variant="label" color="textMuted" aria-live="polite">
+          <Text variant="label" color="textMuted" aria-live="polite" style={styles.count}>
             {listedCount.toLocaleString('en')} of {placeCount.toLocaleString('en')}
           </Text>
           <View style={styles.chip}>
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.xxs,
   },
+  count: { flexShrink: 0 },
   chip: { flexShrink: 1 },
 });
