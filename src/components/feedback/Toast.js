@@ -22,7 +22,8 @@ const FADING_ENTRANCE = createEntrance({ durationMs: DURATIONS_MS.toastIn });
 
 export function Toast({ toast, onDismiss }) {
   const styles = useStyles(createStyles);
-  const top = useSafeAreaInsets().top + SPACING.sm;
+  // Below the navigation bar, whose buttons must stay within reach.
+  const top = useSafeAreaInsets().top + LAYOUT.navigationBarHeight + SPACING.sm;
   const entrance = useReducedMotion() ? FADING_ENTRANCE : SLIDING_ENTRANCE;
   const exit = createExit({ durationMs: DURATIONS_MS.toastOut, delayMs: toast.holdMs });
 
