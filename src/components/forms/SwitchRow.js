@@ -34,7 +34,7 @@ export function SwitchRow({ label, caption, value, onChange, disabled, style }) 
       onPress={toggleValue}
       style={[styles.row, style]}
     >
-      <RowText title={label} caption={caption} />
+      <RowText title={label} caption={caption} variant="input" />
       <Animated.View style={[styles.track, isOn && styles.trackOn, TRACK_TRANSITION]}>
         <Animated.View
           style={[styles.thumb, isOn && styles.thumbOn, !isMotionReduced && THUMB_TRANSITION]}

@@ -19,6 +19,7 @@ export function MapPreview({ ref, position, theme, label = 'Map', style }) {
     element: markerElement,
     anchor: MAP_MARKER_ANCHOR,
     appearanceKey: `${theme.icon}:${theme.color}`,
+    accessibilityLabel: 'Pin',
   };
 
   return (

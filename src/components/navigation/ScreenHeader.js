@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     minHeight: LAYOUT.minTargetSize,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,

@@ -16,6 +16,7 @@ export function HighlightedText({ segments, prefix, variant, ...textProps }) {
           <Text
             key={index}
             variant={variant}
+            color="highlightText"
             style={[styles.match, variant === 'caption' && styles.emphasis]}
           >
             {text}

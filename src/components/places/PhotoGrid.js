@@ -45,25 +45,26 @@ export function PhotoGrid({
     <View style={[styles.grid, style]}>
       {getColumns(photos.length).map(({ flex, indexes }) => (
         <View key={indexes[0]} style={[styles.column, { flex }]}>
-          {indexes.map((index) =>
-            index === overflowIndex ? (
-              <View key={index} style={[styles.tile, styles.overflowTile]}>
-                <Text
-                  variant="subheading"
-                  numberOfLines={1}
-                >{`+${photoCount - overflowIndex}`}</Text>
-              </View>
-            ) : (
+          {indexes.map((index) => (
+            <View key={index} style={styles.tile}>
               <PlacePhoto
-                key={index}
                 photo={photos[index]}
                 theme={theme}
                 resolution={index === 0 ? leadResolution : 'thumbnail'}
                 iconSize={index === 0 ? iconSize : 22}
                 style={styles.tile}
               />
-            ),
-          )}
+              {index === overflowIndex ? (
+                <View style={styles.overflowLayer}>
+                  <Text
+                    variant="subheading"
+                    color="onImage"
+                    numberOfLines={1}
+                  >{`+${photoCount - overflowIndex}`}</Text>
+                </View>
+              ) : null}
+            </View>
+          ))}
         </View>
       ))}
     </View>
@@ -75,10 +76,12 @@ function createStyles(colors) {
     grid: { flexDirection: 'row', gap: 2, backgroundColor: colors.background },
     column: { gap: 2 },
     tile: { flex: 1 },
-    overflowTile: {
+    overflowLayer: {
+      position: 'absolute',
+      inset: 0,
       alignItems: 'center',
       justifyContent: 'center',
-      backgroundColor: colors.surface,
+      backgroundColor: colors.imageOverlay,
     },
   });
 }

@@ -3,8 +3,11 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { CAPPED_FONT_SCALE, TYPOGRAPHY } from '../../design/typography';
 import { useColors } from '../../design/useColors';
 
-/** `variant` is a key of TYPOGRAPHY and `color` the name of a color token. */
-export function Text({ variant = 'body', color = 'text', align, style, ...textProps }) {
+/**
+ * `variant` is a key of TYPOGRAPHY and `color` the name of a color token. Text aligns with the
+ * layout, whatever its script, so that an Arabic name lines up with the text below it.
+ */
+export function Text({ variant = 'body', color = 'text', align = 'left', style, ...textProps }) {
   const colors = useColors();
 
   return (

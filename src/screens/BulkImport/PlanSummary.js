@@ -14,7 +14,10 @@ export function PlanSummary({ plan, themes, fileText }) {
   const title = formatCount(countPlannedPlaces(themes), 'new place');
   const figures = [
     { label: 'No location', count: themes.reduce((sum, theme) => sum + theme.unlocatedCount, 0) },
-    { label: 'Duplicates', count: plan.duplicates.length },
+    {
+      label: plan.duplicates.length === 1 ? 'Duplicate' : 'Duplicates',
+      count: plan.duplicates.length,
+    },
     { label: 'Skipped', count: plan.skipped.length },
   ];
   useAnnouncement(title);

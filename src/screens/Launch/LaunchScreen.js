@@ -5,7 +5,7 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { ScreenHeader } from '../../components/navigation/ScreenHeader';
 import { ContentColumn } from '../../components/primitives/ContentColumn';
 import { Screen } from '../../components/primitives/Screen';
-import { RADII, SPACING } from '../../design/spacing';
+import { LAYOUT, RADII, SPACING } from '../../design/spacing';
 import { useApp, useCollection } from '../../store/AppContext';
 import { loadCollection } from '../../store/collectionStore';
 
@@ -30,15 +30,21 @@ export function LaunchScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title="Themes" summary="Loading" />
-      <ContentColumn style={styles.cards}>
-        <Skeleton height={CARD_HEIGHT} radius={RADII.large} />
-        <Skeleton height={CARD_HEIGHT} radius={RADII.large} />
+      <ScreenHeader title="Themes" summary="Loading" maxWidth={LAYOUT.gridMaxWidth} />
+      <ContentColumn maxWidth={LAYOUT.gridMaxWidth} style={styles.cards}>
+        <Skeleton height={CARD_HEIGHT} radius={RADII.large} style={styles.card} />
+        <Skeleton height={CARD_HEIGHT} radius={RADII.large} style={styles.card} />
       </ContentColumn>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: SPACING.xl },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xl },
+  // Two cards share a row from the width at which the theme grid has columns.
+  card: {
+    flexGrow: 1,
+    flexBasis: (LAYOUT.wideWindowWidth - 2 * LAYOUT.gutter - SPACING.xl) / 2,
+    flexShrink: 1,
+  },
 });

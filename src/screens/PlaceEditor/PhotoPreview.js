@@ -4,7 +4,8 @@ import { PlacePhoto } from '../../components/places/PlacePhoto';
 import { Button } from '../../components/primitives/Button';
 import { IconButton } from '../../components/primitives/IconButton';
 import { Spinner } from '../../components/primitives/Spinner';
-import { RADII } from '../../design/spacing';
+import { Text } from '../../components/primitives/Text';
+import { RADII, SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
 import { useFormTheme } from './useFormTheme';
 
@@ -16,16 +17,22 @@ export function PhotoPreview({ photo, isProcessing, onReplace, onRemove }) {
 
   return (
     <View style={styles.frame}>
-      <PlacePhoto
-        photo={photo}
-        theme={theme}
-        resolution="full"
-        iconSize={48}
-        style={styles.photo}
-      />
+      {/* Until the first photo is ready, the theme's icon would show through the spinner. */}
+      {isProcessing && !photo ? null : (
+        <PlacePhoto
+          photo={photo}
+          theme={theme}
+          resolution="full"
+          iconSize={48}
+          style={styles.photo}
+        />
+      )}
       {isProcessing ? (
         <View style={styles.overlay}>
           <Spinner color="onImage" label="Preparing the photo" />
+          <Text aria-hidden variant="chip" color="onImage">
+            Preparing the photo…
+          </Text>
         </View>
       ) : (
         <>
@@ -60,6 +67,7 @@ function createStyles(colors) {
       inset: 0,
       alignItems: 'center',
       justifyContent: 'center',
+      gap: SPACING.sm,
       backgroundColor: colors.imageOverlay,
     },
     removeButton: { position: 'absolute', top: CONTROL_INSET, end: CONTROL_INSET },

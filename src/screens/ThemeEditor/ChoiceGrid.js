@@ -5,13 +5,19 @@ import { SPACING } from '../../design/spacing';
 
 /** A labelled radio group whose `choices` are spread over rows of `columnCount`. */
 export function ChoiceGrid({ label, choices, columnCount, renderChoice }) {
+  const rows = Array.from({ length: Math.ceil(choices.length / columnCount) }, (_, rowIndex) =>
+    choices.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+
   return (
     <View style={styles.group}>
       <FieldLabel label={label} />
-      <View role="radiogroup" aria-label={label} style={styles.grid}>
-        {choices.map((choice) => (
-          <View key={choice.label} style={[styles.cell, { width: `${100 / columnCount - 0.01}%` }]}>
-            {renderChoice(choice)}
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {rows.map((row) => (
+          <View key={row[0].label} style={styles.row}>
+            {row.map((choice) => (
+              <View key={choice.label}>{renderChoice(choice)}</View>
+            ))}
           </View>
         ))}
       </View>
@@ -21,6 +27,5 @@ export function ChoiceGrid({ label, choices, columnCount, renderChoice }) {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginHorizontal: -6 },
-  cell: { alignItems: 'center' },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -26,7 +26,7 @@ export function ThemePlacesMenu({ isOpen, theme, places, onSelectPlaces, onClose
     },
     {
       label: 'Export theme',
-      caption: 'GPX, KML, GeoJSON or CSV',
+      caption: 'As CSV, KML, GPX or GeoJSON',
       icon: 'share-outline',
       onPress: () => setIsExportOpen(true),
     },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/feedback/Banner';
 import { ContentColumn } from '../../components/primitives/ContentColumn';
-import { SPACING } from '../../design/spacing';
+import { LAYOUT, SPACING } from '../../design/spacing';
 import { parseDraftChanges } from '../../domain/placeDraft';
 import { useCollection } from '../../store/AppContext';
 import { useSync } from '../../store/syncStore';
@@ -15,7 +15,7 @@ function selectLatestDraft({ draftById }) {
 }
 
 /** The offline notice, and the latest unsaved place. The next one follows when that is done. */
-export function ThemesNotices({ maxWidth }) {
+export function ThemesNotices() {
   const navigation = useNavigation();
   const isOffline = useSync((sync) => sync.status === 'offline');
   const draft = useCollection(selectLatestDraft);
@@ -25,7 +25,7 @@ export function ThemesNotices({ maxWidth }) {
   const name = (draft && parseDraftChanges(draft).name?.trim()) || savedName;
 
   return (
-    <ContentColumn maxWidth={maxWidth} style={styles.notices}>
+    <ContentColumn maxWidth={LAYOUT.gridMaxWidth} style={styles.notices}>
       {isOffline ? (
         <Banner icon="cloud-offline-outline" message="Offline. Changes will sync later." />
       ) : null}

@@ -7,7 +7,6 @@ import { Button } from '../../components/primitives/Button';
 import { Screen } from '../../components/primitives/Screen';
 import { LAYOUT } from '../../design/spacing';
 import { formatCount } from '../../domain/counts';
-import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { useOpenFiles } from '../../hooks/useOpenFiles';
 import { useCollection } from '../../store/AppContext';
 import { selectListedThemes } from '../../store/selectors';
@@ -21,7 +20,6 @@ export function ThemesScreen({ navigation }) {
     (collection) =>
       `${formatCount(collection.themes.length, 'theme')} · ${formatCount(collection.places.length, 'place')}`,
   );
-  const maxWidth = useIsWideWindow() ? LAYOUT.gridMaxWidth : undefined;
   const { pickFiles } = useOpenFiles();
   const [menuTheme, setMenuTheme] = useState(null);
 
@@ -37,14 +35,14 @@ export function ThemesScreen({ navigation }) {
       <ScreenHeader
         title="Themes"
         summary={isEmpty ? null : summary}
-        maxWidth={maxWidth}
+        maxWidth={LAYOUT.gridMaxWidth}
         action={
           isEmpty ? null : (
             <Button variant="secondary" size="small" icon="add" {...newThemeAction} />
           )
         }
       />
-      <ThemesNotices maxWidth={maxWidth} />
+      <ThemesNotices />
       {isEmpty ? (
         <EmptyState
           icon="albums-outline"
