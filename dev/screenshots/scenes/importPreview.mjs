@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import JSZip from 'jszip';
 
+import { holdServiceCalls } from '../holdServiceCalls.mjs';
+
 const PHOTO_URL = new URL('../../samples/photos/cafe-sperl.jpg', import.meta.url);
 
 const THEME = {
@@ -81,8 +83,11 @@ export const scenes = [
     name: 'import-preview-unreadable',
     conditions: { signedOut: true },
     collection: 'empty',
-    async run({ page, receiveFile }) {
+    async run({ page, receiveFile, capture }) {
+      const releaseReads = await holdServiceCalls(page, 'files', 'readBytes');
       await receiveFile({ name: 'Place.spot', content: 'not an archive' });
+      await capture('reading');
+      await releaseReads();
       await page.getByText('It may be damaged').waitFor();
     },
   },

@@ -1,4 +1,5 @@
 import { clickButton } from '../../scripts/support/clickButton.mjs';
+import { holdServiceCalls } from '../holdServiceCalls.mjs';
 
 async function openPlace(page, themeName, placeName) {
   await page.getByRole('button', { name: new RegExp(`^${themeName}`) }).click();
@@ -51,6 +52,21 @@ export const scenes = [
       await capture('delete');
       await clickButton(page, 'Delete');
       await page.getByRole('button', { name: 'Undo' }).waitFor();
+    },
+  },
+  {
+    name: 'place-detail-export-failure',
+    conditions: { signedOut: true },
+    async run({ page, capture }) {
+      await openPlace(page, 'Hikes', 'Old Man of Storr');
+      await page.evaluate(() => {
+        window.renderPdf = () => Promise.reject(new Error('Simulated failure of renderPdf'));
+      });
+      const releasePrinter = await holdServiceCalls(page, 'printer', 'printToPdf');
+      await clickButton(page, 'Export PDF');
+      await capture('busy');
+      await releasePrinter();
+      await page.getByRole('alert').waitFor();
     },
   },
   {

@@ -1,4 +1,5 @@
 import { clickButton } from '../../scripts/support/clickButton.mjs';
+import { holdServiceCalls } from '../holdServiceCalls.mjs';
 
 async function openNewPlaceForm(page) {
   await clickButton(page, /^Cafés, /);
@@ -43,6 +44,32 @@ export const scenes = [
       await clickButton(page, /^Theme, /);
       await capture('theme-picker');
       await page.getByRole('radio', { name: 'Hikes' }).click();
+    },
+  },
+  {
+    name: 'place-editor-photo',
+    collection: 'hard',
+    conditions: { offline: true, mediaStore: 'failingFiles' },
+    async run({ page, capture, pickFiles, setConditions }) {
+      await clickButton(page, /^Empty, /);
+      await clickButton(page, 'Add place');
+      await page.getByLabel('Name', { exact: true }).fill('Livraria Lello');
+      const releaseResizing = await holdServiceCalls(page, 'images', 'resizeImage');
+      const chooseButton = page.getByRole('button', { name: 'Choose photo' });
+      await pickFiles(chooseButton, 'dev/samples/photos/lello.jpg');
+      await page.getByLabel('Preparing the photo').scrollIntoViewIfNeeded();
+      await capture('processing');
+      await releaseResizing();
+      await clickButton(page, 'Replace photo');
+      await capture('replace');
+      await page.keyboard.press('Escape');
+      await capture('chosen');
+
+      await clickButton(page, 'Save place');
+      await page.getByText('Photo waiting to upload').waitFor();
+      await capture('upload-waiting');
+      await setConditions({ offline: false });
+      await page.getByText('Upload failed, will retry').waitFor();
     },
   },
   {

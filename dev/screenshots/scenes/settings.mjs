@@ -1,3 +1,5 @@
+import { holdServiceCalls } from '../holdServiceCalls.mjs';
+
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 const openSettings = (page) => page.getByRole('tab', { name: 'Settings' }).click();
@@ -5,25 +7,6 @@ const openSettings = (page) => page.getByRole('tab', { name: 'Settings' }).click
 /** Shows a sync state that needs a second account, a refusing server or exact timing. */
 function overrideSyncState(page, state) {
   return page.evaluate((changes) => window.preview.app.syncStore.setState(changes), state);
-}
-
-/** Holds the calls of one `files` function, so that a progress state stays. Returns the release. */
-async function holdFileCalls(page, functionName, passingCallCount) {
-  await page.evaluate(
-    ([name, count]) => {
-      const { files } = window.preview.app.services;
-      const original = files[name];
-      const released = new Promise((resolve) => (window.releaseFileCalls = resolve));
-      let callCount = 0;
-      files[name] = async (...args) => {
-        callCount += 1;
-        if (callCount > count) await released;
-        return original(...args);
-      };
-    },
-    [functionName, passingCallCount],
-  );
-  return () => page.evaluate(() => window.releaseFileCalls());
 }
 
 /** Deletes places of the first theme at the given ages, and the second theme with its places. */
@@ -142,7 +125,7 @@ export const scenes = [
     conditions: { signedOut: true },
     async run({ page, capture, pickFiles, shareFile }) {
       await openSettings(page);
-      const releaseReads = await holdFileCalls(page, 'readBytes', 24);
+      const releaseReads = await holdServiceCalls(page, 'files', 'readBytes', 24);
       await getButton(page, 'Back up').click();
       await capture('progress');
       await releaseReads();
@@ -201,7 +184,7 @@ export const scenes = [
       await capture('write-failure');
 
       await setConditions({ failStorageWrites: false });
-      const releaseMoves = await holdFileCalls(page, 'move', 20);
+      const releaseMoves = await holdServiceCalls(page, 'files', 'move', 20);
       await getButton(page, 'Try again').click();
       await capture('progress');
       await releaseMoves();

@@ -1,4 +1,17 @@
+import assert from 'node:assert/strict';
+
 import { clickButton } from '../../scripts/support/clickButton.mjs';
+import { holdServiceCalls } from '../holdServiceCalls.mjs';
+
+function listFieldLabels(page) {
+  return page
+    .getByRole('button', { name: /^Remove / })
+    .evaluateAll((buttons) =>
+      buttons
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((button) => button.ariaLabel.replace('Remove ', '')),
+    );
+}
 
 export const scenes = [
   { name: 'themes-empty', collection: 'empty', conditions: { signedOut: true }, run() {} },
@@ -8,6 +21,37 @@ export const scenes = [
     collection: 'empty',
     conditions: { signedOut: true, failStorageReads: true },
     run() {},
+  },
+  {
+    name: 'themes-loading',
+    collection: 'empty',
+    conditions: { signedOut: true, failStorageReads: true },
+    async run({ page }) {
+      await holdServiceCalls(page, 'keyValueStore', 'getAllKeys');
+      await clickButton(page, 'Try again');
+      await page.getByText('Loading').waitFor();
+    },
+  },
+  {
+    name: 'themes-unsorted',
+    conditions: { signedOut: true },
+    async run({ page, capture }) {
+      await clickButton(page, /^Cafés, /);
+      // What a sync stores when another device deletes the theme before it has seen these places.
+      await page.evaluate(() => {
+        const { collectionStore, database } = window.preview.app;
+        return database.transact((transaction) => {
+          for (const { id } of collectionStore.getState().themes.slice(0, -1)) {
+            transaction.editRecord('theme', { id, deleted: true });
+          }
+        });
+      });
+      await page.getByText('This theme was deleted on another device.').waitFor();
+      await capture('list');
+      await clickButton(page, 'More actions for Unsorted');
+      await capture('menu');
+      await clickButton(page, 'Sort these places');
+    },
   },
   {
     name: 'themes',
@@ -56,6 +100,33 @@ export const scenes = [
       await capture('type-change');
       await clickButton(page, 'Keep editing');
       await clickButton(page, 'Close');
+    },
+  },
+  {
+    name: 'theme-editor-drag',
+    conditions: { signedOut: true },
+    async run({ page, capture }) {
+      await clickButton(page, 'More actions for Cafés');
+      await clickButton(page, 'Edit theme');
+      const [firstLabel, secondLabel, ...otherLabels] = await listFieldLabels(page);
+      const firstRow = page.getByRole('button', { name: `${firstLabel}, ` });
+      await firstRow.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await capture('before');
+
+      // The drag handle is to the left of the row's button.
+      const { x, y, height } = await firstRow.boundingBox();
+      await page.mouse.move(x - 22, y + height / 2);
+      await page.mouse.down();
+      await page.waitForTimeout(500);
+      await page.mouse.move(x - 22, y + height * 1.4, { steps: 10 });
+      await capture('lifted');
+      await page.mouse.up();
+      await capture('dropped');
+
+      await clickButton(page, 'Save changes');
+      await clickButton(page, 'More actions for Cafés');
+      await clickButton(page, 'Edit theme');
+      assert.deepEqual(await listFieldLabels(page), [secondLabel, firstLabel, ...otherLabels]);
     },
   },
   {
