@@ -33,6 +33,8 @@ function getFirebaseConfig() {
 function createPlugins(resolvePath) {
   return [
     'expo-apple-authentication',
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-image-picker',
       {
@@ -48,7 +50,8 @@ function createPlugins(resolvePath) {
           'Pinfolio uses your location to pin a place where you are and to show how far away your places are.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // Never shown. App Store Connect rejects a build that links Core Motion without this text.
+        motionUsagePermission: 'Pinfolio does not read your motion or fitness activity.',
       },
     ],
     // The interface is in English, so its layout is not mirrored for right-to-left languages.
@@ -62,6 +65,7 @@ function createPlugins(resolvePath) {
         dark: { image: resolvePath('assets/splash-dark.png'), backgroundColor: DARK_BACKGROUND },
       },
     ],
+    resolvePath('plugins/withDayNightDatePicker.js'),
     [
       '@react-native-community/datetimepicker',
       { android: { datePicker: { colorAccent: { light: '#9F4318', dark: '#E8743A' } } } },

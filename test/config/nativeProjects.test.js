@@ -19,7 +19,7 @@ beforeAll(() => {
 });
 
 describe('the iOS project', () => {
-  test('explains exactly the permissions that the app uses', () => {
+  test('explains exactly the permissions that the app or a linked module uses', () => {
     // expo-dev-client removes its local network text from release builds.
     const { NSLocalNetworkUsageDescription, ...releaseEntries } = infoPlist;
     const usageTexts = Object.entries(releaseEntries).filter(([key]) =>
@@ -29,8 +29,13 @@ describe('the iOS project', () => {
     expect(Object.fromEntries(usageTexts)).toEqual({
       NSCameraUsageDescription: expect.stringMatching(/^Pinfolio /),
       NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Pinfolio /),
+      NSMotionUsageDescription: expect.stringMatching(/^Pinfolio does not /),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Pinfolio /),
     });
+  });
+
+  test('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
   });
 
   test('opens copies of .spot files', () => {
@@ -109,6 +114,15 @@ describe('the Android project', () => {
       type: 'property',
       key: 'AsyncStorage_db_size_in_MB',
       value: '1024',
+    });
+  });
+
+  test('lets the date dialog follow dark mode', () => {
+    const { style: styles } = config._internal.modResults.android.styles.resources;
+
+    expect(styles.map(({ $ }) => $)).toContainEqual({
+      name: 'DatePickerDialogTheme',
+      parent: 'Theme.AppCompat.DayNight.Dialog',
     });
   });
 
