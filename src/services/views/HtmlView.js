@@ -18,6 +18,8 @@ const BRIDGE_SCRIPT = `(() => {
 
 // URLs outside the whitelist would skip isDocumentRequest and be handed to the system.
 const ALL_ORIGINS = ['*'];
+// The web view warns on iOS when this prop is a new array.
+const NO_DATA_DETECTORS = ['none'];
 
 const isDocumentRequest = ({ url }) => url === 'about:blank';
 
@@ -55,7 +57,7 @@ export function HtmlView({ html, onLinkPress, style }) {
         setBuiltInZoomControls={false}
         automaticallyAdjustContentInsets={false}
         allowsLinkPreview={false}
-        dataDetectorTypes={['none']}
+        dataDetectorTypes={NO_DATA_DETECTORS}
         contentMode="mobile"
         textZoom={100}
       />

@@ -37,6 +37,15 @@ test('takes the height of its content', () => {
   expect(StyleSheet.flatten(getWebView().props.containerStyle).height).toBe(121);
 });
 
+test('keeps the data detectors of its first render, which iOS cannot change', () => {
+  const page = renderDocument({ contentHeight: 120 });
+  const { dataDetectorTypes } = getWebView().props;
+
+  act(() => page.resize());
+
+  expect(getWebView().props.dataDetectorTypes).toBe(dataDetectorTypes);
+});
+
 test('reports a link press instead of navigating', () => {
   const onLinkPress = jest.fn();
   const preventDefault = jest.fn();
