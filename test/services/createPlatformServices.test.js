@@ -3,6 +3,7 @@ import '../support/mockPlatformModules';
 import * as SplashScreen from 'expo-splash-screen';
 import { Platform } from 'react-native';
 
+import * as cloudModule from '../../src/services/cloud/createCloudServices';
 import { createPlatformServices } from '../../src/services/createPlatformServices';
 import { createFakeDeviceServices } from '../support/createFakeDeviceServices';
 
@@ -26,6 +27,14 @@ test('keeps the splash screen visible until the app hides it', () => {
 
 test('has map tiles without an API key only on iOS', () => {
   expect(createPlatformServices().views.hasMapTiles).toBe(Platform.OS === 'ios');
+});
+
+test("gives the cloud services the device's language", () => {
+  const createCloudServices = jest.spyOn(cloudModule, 'createCloudServices');
+
+  const { languageTag } = createPlatformServices().locale;
+
+  expect(createCloudServices).toHaveBeenCalledWith(expect.objectContaining({ languageTag }));
 });
 
 test('has no address search without a Firebase configuration', async () => {
