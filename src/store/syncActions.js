@@ -68,14 +68,15 @@ export function retryRejectedRecords({ database, syncEngine }) {
   });
 }
 
-/** Makes this device's edit that lost to a concurrent one the place's latest version. */
-export function restoreKeptVersion(app, placeId) {
+/** Saves this device's edit that lost to a concurrent one again, except for `skippedKeys`. */
+export function restoreKeptVersion(app, placeId, skippedKeys = []) {
   return app.database.transact((transaction) => {
     const { place, keptVersion } = transaction.getEntry('placeEntries', placeId);
     if (!keptVersion) return;
 
     assertPlaceCapacity(app, isLive(place) ? 0 : 1);
-    const changes = Object.fromEntries(PLACE_CONTENT_KEYS.map((key) => [key, keptVersion[key]]));
+    const keys = PLACE_CONTENT_KEYS.filter((key) => !skippedKeys.includes(key));
+    const changes = Object.fromEntries(keys.map((key) => [key, keptVersion[key]]));
     writePlace(transaction, { id: placeId, changes });
     transaction.removeKeptVersion(placeId);
   });

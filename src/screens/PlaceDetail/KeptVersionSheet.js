@@ -1,32 +1,43 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToast } from '../../components/feedback/ToastContext';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Button } from '../../components/primitives/Button';
 import { Text } from '../../components/primitives/Text';
-import { RADII, SPACING } from '../../design/spacing';
-import { useStyles } from '../../design/useStyles';
+import { SPACING } from '../../design/spacing';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useApp } from '../../store/AppContext';
 import { dismissKeptVersion, restoreKeptVersion } from '../../store/syncActions';
 import { listDifferences } from './listDifferences';
+import { VersionChoice } from './VersionChoice';
 
 /** Compares `place.keptVersion` with the place, and restores or dismisses it. */
 export function KeptVersionSheet({ isOpen, place, onClose }) {
-  const styles = useStyles(createStyles);
   const app = useApp();
   const toast = useToast();
   const { runningTaskName, runTask } = useExclusiveTask();
   const differences = isOpen ? listDifferences(app.collectionStore.getState(), place) : [];
+  // The labels of the differences in which the current version is to stay.
+  const [currentLabels, setCurrentLabels] = useState([]);
+  const isMixed = currentLabels.length > 0;
+
+  function closeSheet() {
+    setCurrentLabels([]);
+    onClose();
+  }
 
   async function restoreVersion() {
-    await restoreKeptVersion(app, place.id);
-    onClose();
-    toast.showSuccess('Your version was restored');
+    const skippedKeys = differences
+      .filter(({ label }) => currentLabels.includes(label))
+      .flatMap(({ keys }) => keys);
+    await restoreKeptVersion(app, place.id, skippedKeys);
+    closeSheet();
+    toast.showSuccess(isMixed ? 'Your choices were saved' : 'Your version was restored');
   }
 
   async function dismissVersion() {
     await dismissKeptVersion(app, place.id);
-    onClose();
+    closeSheet();
   }
 
   return (
@@ -34,18 +45,18 @@ export function KeptVersionSheet({ isOpen, place, onClose }) {
       isOpen={isOpen}
       overline="Edited on two devices"
       title="Your version"
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <View style={styles.content}>
         <Text color="textSecondary">
           {differences.length > 0
-            ? 'Restoring your version replaces the current one on all your devices.'
+            ? 'What is ticked below will be kept, on all your devices. Tap to mix the two versions.'
             : 'Both versions are the same now.'}
         </Text>
         {/* Above the comparison, which long notes can make many screens high. */}
         <View style={styles.buttons}>
           <Button
-            label="Restore my version"
+            label={isMixed ? 'Save these choices' : 'Restore my version'}
             size="small"
             style={styles.button}
             isLoading={runningTaskName === 'restore'}
@@ -60,45 +71,37 @@ export function KeptVersionSheet({ isOpen, place, onClose }) {
             onPress={() => runTask('dismiss', dismissVersion)}
           />
         </View>
-        {differences.map(({ label, keptText, currentText }) => (
-          <View key={label} style={styles.difference}>
-            <Text role="heading" variant="subheading">
-              {label}
-            </Text>
-            <View style={[styles.version, styles.keptVersion]}>
-              <Text variant="label" color="accentText">
-                Yours
+        {differences.map(({ label, keptText, currentText }) => {
+          const isCurrentChosen = currentLabels.includes(label);
+          const otherLabels = currentLabels.filter((other) => other !== label);
+          return (
+            <View key={label} role="radiogroup" aria-label={label} style={styles.difference}>
+              <Text role="heading" variant="subheading">
+                {label}
               </Text>
-              <Text selectable>{keptText}</Text>
+              <VersionChoice
+                title="Yours"
+                text={keptText}
+                isSelected={!isCurrentChosen}
+                onPress={() => setCurrentLabels(otherLabels)}
+              />
+              <VersionChoice
+                title="Current"
+                text={currentText}
+                isSelected={isCurrentChosen}
+                onPress={() => setCurrentLabels([...otherLabels, label])}
+              />
             </View>
-            <View style={styles.version}>
-              <Text variant="label" color="textMuted">
-                Current
-              </Text>
-              <Text color="textSecondary" selectable>
-                {currentText}
-              </Text>
-            </View>
-          </View>
-        ))}
+          );
+        })}
       </View>
     </BottomSheet>
   );
 }
 
-function createStyles(colors) {
-  return StyleSheet.create({
-    content: { gap: SPACING.xl, paddingTop: SPACING.xl },
-    difference: { gap: SPACING.sm },
-    version: {
-      gap: 2,
-      padding: SPACING.md,
-      borderRadius: RADII.medium,
-      borderWidth: StyleSheet.hairlineWidth,
-      borderColor: colors.border,
-    },
-    keptVersion: { borderColor: colors.accentIcon, backgroundColor: colors.accentSubtle },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-    button: { flexGrow: 1 },
-  });
-}
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xl, paddingTop: SPACING.xl },
+  difference: { gap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

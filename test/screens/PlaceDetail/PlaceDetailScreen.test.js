@@ -252,10 +252,13 @@ describe('deleting', () => {
 });
 
 describe('kept version', () => {
-  async function viewKeptVersion() {
+  async function viewKeptVersion(tabletChanges) {
     const view = await renderPlace({ notesMarkdown: 'My notes' }, async ({ id }) => {
       const keptVersion = storedApp.database.getSnapshot().placeEntries.get(id).place;
-      await savePlace(storedApp, { id, changes: { notesMarkdown: 'Notes from the tablet' } });
+      await savePlace(storedApp, {
+        id,
+        changes: { notesMarkdown: 'Notes from the tablet', ...tabletChanges },
+      });
       await storedApp.database.transact((transaction) =>
         transaction.setKeptVersion(id, keptVersion),
       );
@@ -277,6 +280,15 @@ describe('kept version', () => {
     await press('Restore my version');
 
     expect(getPlace(app, place.id).notesMarkdown).toBe('My notes');
+  });
+
+  test('can be mixed with the current version', async () => {
+    const { app, place } = await viewKeptVersion({ address: '1 Quay' });
+
+    await press('Current: 1 Quay', 'radio');
+    await press('Save these choices');
+
+    expect(getPlace(app, place.id)).toMatchObject({ address: '1 Quay', notesMarkdown: 'My notes' });
   });
 
   test('can be discarded', async () => {
