@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import { hasLocation } from '../../domain/geo';
 import { WORLD_REGION, fitRegion, getRegionAround, wrapPosition } from '../../domain/regions';
 import { DEFAULT_THEME_ICON } from '../../domain/themeAppearance';
 import { useApp, useLocation } from '../../store/AppContext';
+import { selectThemePlaces } from '../../store/selectors';
 import { AddressSearchBar } from './AddressSearchBar';
 import { PinPanel } from './PinPanel';
 import { usePin } from './usePin';
@@ -21,8 +23,18 @@ const SEARCH_BAR_HEIGHT = 60;
 /** The centre of a wider region says nothing about where the user is looking. */
 const MAX_BIAS_SPAN = 60;
 
-function getInitialRegion({ collectionStore, locationStore }, location) {
-  const center = location ?? locationStore.getState().position;
+/** Someone who is planning a trip looks for the next place near the last, not near home. */
+function findJustAddedPlace({ collectionStore, services }, themeId) {
+  const cutoff = new Date(services.clock.now() - millisecondsInHour).toISOString();
+  const places = selectThemePlaces(collectionStore.getState(), themeId).filter(
+    (place) => place.createdAt >= cutoff && hasLocation(place) && !place.importedFrom,
+  );
+  return places.sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1))[0];
+}
+
+function getInitialRegion(app, { location, themeId }) {
+  const { collectionStore, locationStore } = app;
+  const center = location ?? findJustAddedPlace(app, themeId) ?? locationStore.getState().position;
   if (center) return getRegionAround(center);
   return fitRegion(collectionStore.getState().places.filter(hasLocation)) ?? WORLD_REGION;
 }
@@ -37,7 +49,7 @@ export function LocationPickerScreen({ navigation, route }) {
   const { pin, lookup, placePin } = usePin(location);
   const [isSearching, setIsSearching] = useState(true);
   const [panelHeight, setPanelHeight] = useState(0);
-  const [initialRegion] = useState(() => getInitialRegion(app, location));
+  const [initialRegion] = useState(() => getInitialRegion(app, route.params));
   const mapRef = useRef(null);
   const regionRef = useRef(initialRegion);
 

@@ -29,7 +29,7 @@ export function LocationSection({ initialPosition, pickedLocation }) {
 
   function openPicker() {
     const params = isLocated ? { location } : { location: null, query: location.address };
-    navigation.navigate('LocationPicker', params);
+    navigation.navigate('LocationPicker', { ...params, themeId: theme.id });
   }
 
   return (

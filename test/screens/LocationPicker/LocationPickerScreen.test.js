@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { formatCoordinates } from '../../../src/domain/geo';
 import { getRegionAround } from '../../../src/domain/regions';
-import { addTheme, createTestApp, getCollection } from '../../support/factories';
+import { addPlace, addTheme, createTestApp, getCollection } from '../../support/factories';
 import {
   FAKE_GEOCODER_ADDRESS,
   FAKE_GEOCODER_RESULTS,
@@ -314,4 +314,14 @@ test('search sets a location in a build without map tiles', async () => {
   await press(/^Café de Flore/);
 
   expect(await confirmAndSave()).toMatchObject({ address: FLORE.address });
+});
+
+test('a search starts near the place that was just added to the theme', async () => {
+  await openPicker({ location: createFakeLocation({ permission: 'granted' }) });
+  await press('Close');
+  await act(() => addPlace(app, getCollection(app).themes[0], RIVOLI));
+  await press('Search or drop a pin');
+  await searchFor('Flore');
+
+  expect(services.geocoder.searchAddress).toHaveBeenCalledWith('Flore', { near: RIVOLI });
 });
