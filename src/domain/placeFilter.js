@@ -9,11 +9,12 @@ export const EMPTY_FILTER = { minRating: 0, hasNoLocation: false, conditionByFie
 
 const VALUE_TYPES = { number: 'number', date: 'string' };
 
-function matchesCondition(value, { type, isOn, min, max }) {
+function createValueMatcher({ type, isOn, min, max }) {
   // A toggle that was never set shows as off.
-  if (type === 'toggle') return (value === true) === isOn;
-  if (typeof value !== VALUE_TYPES[type]) return false;
-  return (min === null || value >= min) && (max === null || value <= max);
+  if (type === 'toggle') return (value) => (value === true) === isOn;
+  const valueType = VALUE_TYPES[type];
+  return (value) =>
+    typeof value === valueType && (min === null || value >= min) && (max === null || value <= max);
 }
 
 /** Leaves out the conditions whose field has been deleted or has changed its type. */
@@ -28,8 +29,9 @@ export function filterPlaces(places, filter, fields) {
   if (filter.minRating > 0) matches = matches.filter(({ rating }) => rating >= filter.minRating);
   if (filter.hasNoLocation) matches = matches.filter((place) => !hasLocation(place));
   for (const { field, condition } of listActiveConditions(filter, fields)) {
+    const matchesValue = createValueMatcher(condition);
     matches = matches.filter(({ fieldValues }) =>
-      matchesCondition(findStoredValue(fieldValues, field.id), condition),
+      matchesValue(findStoredValue(fieldValues, field.id)),
     );
   }
   return matches;
