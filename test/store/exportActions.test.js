@@ -96,6 +96,31 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     );
   });
 
+  it('keeps the types of two themes’ fields that share a label', async () => {
+    const { app } = await createAppWithPlace({ values: { Price: 3 } }, { Price: 'number' });
+    const hotels = await addTheme(app, { name: 'Hotels', fields: { Price: 'text' } });
+    await addPlace(app, hotels, { name: 'Ritz', ...POSITION, values: { Price: 'High' } });
+    const { places } = await importExport(app, formatName);
+
+    expect(places.map(({ values }) => values)).toEqual([{ Price: 3 }, { Price: 'High' }]);
+  });
+
+  it('keeps numbers that a spreadsheet would leave open to doubt', async () => {
+    const values = { Length: 1.234, Year: 1905 };
+    const { app } = await createAppWithPlace({ values }, { Length: 'number', Year: 'number' });
+
+    expect((await importExport(app, formatName)).place.values).toEqual(values);
+  });
+
+  it('keeps a pin at latitude 0 and longitude 0', async () => {
+    const { app } = await createAppWithPlace({ latitude: 0, longitude: 0 });
+
+    expect((await importExport(app, formatName)).place).toMatchObject({
+      latitude: 0,
+      longitude: 0,
+    });
+  });
+
   it('keeps fields that are labelled like its own columns apart', async () => {
     const values = { Comment: 'Quiet', Location: 'Upstairs', Notes: 'Old', GPS: '1.5, 2.5' };
     const fields = { Comment: 'text', Location: 'text', Notes: 'text', GPS: 'text' };

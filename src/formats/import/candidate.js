@@ -6,6 +6,7 @@ import { createPosition } from '../../domain/coordinateText';
  * @typedef {object} Candidate
  * @property {string} name Empty if the file gives none.
  * @property {{latitude: number, longitude: number} | null} position
+ * @property {boolean} hasZeroPosition The file gives 0, 0, which is not in `position`.
  * @property {string} address
  * @property {string} notes Markdown.
  * @property {number} rating
@@ -13,7 +14,7 @@ import { createPosition } from '../../domain/coordinateText';
  * @property {string} listName The list, folder or group. Empty if the file gives none.
  * @property {string | null} listColor
  * @property {{label: string, value: string | number | boolean, column: object}[]} attributes Become
- *   custom fields. `column` is `{label, index, values}`, with all of the file's values.
+ *   custom fields. `column` is `{label, index, values, isOwnExport}`, with all of its values.
  * @property {{label: string, value: string | number | boolean}[]} noteValues Appended to the notes.
  * @property {string[]} noticeCodes What the preview says about this place.
  * @property {string | null} sourceLink The place's Google Maps link in a Takeout file.
@@ -27,6 +28,7 @@ export function createCandidate() {
   return {
     name: '',
     position: null,
+    hasZeroPosition: false,
     address: '',
     notes: '',
     rating: 0,
@@ -51,7 +53,8 @@ export function moveToNotes(candidate, label, value, noticeCode) {
 
 /** `sourceText` is kept in the notes if the numbers are no position. Files use 0, 0 for "unknown". */
 export function setPosition(candidate, latitude, longitude, sourceText) {
-  if (latitude === 0 && longitude === 0) return;
+  candidate.hasZeroPosition = latitude === 0 && longitude === 0;
+  if (candidate.hasZeroPosition) return;
   candidate.position = createPosition(latitude, longitude);
   if (candidate.position) return;
   const text = sourceText ?? `${latitude}, ${longitude}`;

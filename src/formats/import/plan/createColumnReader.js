@@ -12,7 +12,7 @@ const NUMBER = /^-?(?:0|[1-9]\d{0,14})(?:[.,]\d{1,15})?$/;
 // 1,234 and 1.234 are a thousand or a fraction, depending on who wrote them.
 const AMBIGUOUS_NUMBER = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUPED_NUMBER = /^(-?)(\d{1,3}([.,'’\s])\d{3}(?:\3\d{3})*)([.,])(\d+)$/;
-const CODE_LABEL = /zip|post(?:al)? ?code|plz|phone|\btel|mobile|\bid\b|_id$|\byear\b/i;
+const CODE_LABEL = /zip|post(?:al)? ?code|plz|phone|\btel|mobile|\bid\b|_id$/i;
 
 function removeThousandsSeparators(text) {
   const [, sign, integer, separator, decimalSeparator, fraction] = GROUPED_NUMBER.exec(text) ?? [];
@@ -20,13 +20,14 @@ function removeThousandsSeparators(text) {
   return `${sign}${integer.replaceAll(separator, '')}${decimalSeparator}${fraction}`;
 }
 
-function createNumberParser(values) {
+function createNumberParser(values, isOwnExport) {
   const decimalSeparators = ['.', ','].filter((separator) =>
     values.some(
       (value) =>
         String(value).includes(separator) && NUMBER.test(value) && !AMBIGUOUS_NUMBER.test(value),
     ),
   );
+  if (isOwnExport) decimalSeparators.push('.');
 
   return (value) => {
     if (typeof value !== 'string') return Number.isFinite(value) ? value : null;
@@ -64,10 +65,11 @@ const PARSER_FACTORIES = {
   text: () => parseText,
 };
 
-async function describeColumn({ label, values }, scheduler) {
+async function describeColumn({ label, values, isOwnExport }, scheduler) {
   const distinctValues = [...new Set(values)];
   const parserByType = {};
-  const getParser = (type) => (parserByType[type] ??= PARSER_FACTORIES[type](distinctValues));
+  const getParser = (type) =>
+    (parserByType[type] ??= PARSER_FACTORIES[type](distinctValues, isOwnExport));
 
   let fittingTypes = CODE_LABEL.test(label) ? [] : ['toggle', 'number', 'link', 'date'];
   await scheduler.forEach(distinctValues, (value) => {

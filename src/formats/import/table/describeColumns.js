@@ -48,6 +48,21 @@ function findFallbackNameIndex({ labels, rows }, freeIndexes, canUseAnyColumn) {
   return freeIndexes.includes(firstTextIndex) ? firstTextIndex : undefined;
 }
 
+/** In Pinfolio's export one label can stand for a different field, and type, in each theme. */
+function createColumnLookup(labels, isOwnExport) {
+  const columnsByKey = new Map();
+  return function getColumns(listName) {
+    const key = isOwnExport ? listName : '';
+    if (!columnsByKey.has(key)) {
+      columnsByKey.set(
+        key,
+        labels.map((label, index) => ({ label, index, values: [], isOwnExport })),
+      );
+    }
+    return columnsByKey.get(key);
+  };
+}
+
 /**
  * Decides what each column of `table` holds. A column that cannot fill its role without a guess
  * becomes a custom field, and the preview says so.
@@ -94,10 +109,10 @@ export function describeColumns(table, context, { ignoredRoles = [], canNameByAn
       context.addNotice('import/name-column', labels[indexByRole.name]);
     }
   }
-  const columns = labels.map((label, index) => ({ label, index, values: [] }));
+  const getColumns = createColumnLookup(labels, isOwnExport);
   const localityIndexes = isOwnExport ? [] : findLocalityIndexes(labels);
   return {
-    columns,
+    getColumns,
     localityIndexes,
     indexByRole,
     roleIndexes,

@@ -1,3 +1,4 @@
+import { createPosition } from '../../../domain/coordinateText';
 import { getNameKey } from '../../../domain/names';
 import { moveToNotes, readText } from '../candidate';
 import { parseTimestamp } from '../dates';
@@ -52,7 +53,8 @@ function completeAddress(candidate, cells, { localityIndexes }) {
 }
 
 /** Returns false if the row describes a line or an area. */
-function applyOtherCells(candidate, cells, { columns, roleIndexes, pairIndexes, isOwnExport }) {
+function applyOtherCells(candidate, cells, { getColumns, roleIndexes, pairIndexes, isOwnExport }) {
+  const columns = getColumns(candidate.listName);
   let isPoint = true;
   cells.forEach((cell, index) => {
     if (roleIndexes.has(index)) return;
@@ -90,6 +92,7 @@ export async function readTable(table, context, options = {}) {
       context.skipItem('import/shape', candidate.name || itemName);
       return;
     }
+    if (layout.isOwnExport && candidate.hasZeroPosition) candidate.position = createPosition(0, 0);
     if (!candidate.position && !layout.isOwnExport) inferPosition(candidate);
     completeAddress(candidate, cells, layout);
     context.addCandidate(candidate, itemName);
