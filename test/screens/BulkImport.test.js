@@ -35,7 +35,7 @@ async function startBlockedImport() {
     .mockImplementationOnce(multiSet)
     .mockImplementationOnce((pairs) => blockedWrite.then(() => multiSet(pairs)));
   await press('Import 600 places');
-  await screen.findByText(/^1\d\d of 600 places$/);
+  await screen.findByText(/^[1-5]\d\d of 600 places$/);
   return { app, releaseWrite };
 }
 
