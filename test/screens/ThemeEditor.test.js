@@ -70,7 +70,7 @@ test('a field without values is removed without a warning', async () => {
 test('removing a field with values warns before it saves', async () => {
   await press('Remove Price');
   await press('Save changes');
-  expect(screen.getByText('1 value that you entered will no longer be shown.')).toBeOnTheScreen();
+  expect(screen.getByText('1 value in “Price” will no longer be shown.')).toBeOnTheScreen();
   expect(listLabels()).toEqual(['Price', 'Website']);
 });
 

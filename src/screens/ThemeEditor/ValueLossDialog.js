@@ -12,9 +12,9 @@ function describeLoss({ clearedCount, removedCount, removedLabels }) {
     };
   }
 
-  const removedText = `${formatCount(removedCount, 'value')} that you entered will no longer be shown.`;
+  const removedText = `${formatCount(removedCount, 'value')} in ${formatNames(removedLabels)} will no longer be shown.`;
   return {
-    title: `Remove ${formatNames(removedLabels)}?`,
+    title: removedLabels.length === 1 ? 'Remove the field?' : 'Remove the fields?',
     message: clearedCount > 0 ? `${removedText} Another ${clearedText}` : removedText,
     confirmLabel: 'Remove and save',
   };
