@@ -74,6 +74,8 @@ export async function storeImport(app, plannedThemes, { signal, onProgress } = {
     const addedPlaceIds = await storePlaces(app, chunk);
     onProgress?.(addedPlaceIds, (index + 1) / chunks.length);
   }
+  // Throws if `signal` was aborted during the last chunk.
+  await scheduler.yieldIfDue();
 }
 
 /** Deletes the planned themes and fields, except those that other places have come to use. */
