@@ -59,3 +59,13 @@ test('a photo taken while Android destroyed the app is added to the draft', asyn
   await press('Continue editing');
   expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
 });
+
+test('opening the camera from an untouched form keeps a draft for the photo', async () => {
+  await enterText('Name', '');
+  await act(() => services.clock.advanceTime(2000));
+  services.photoPicker.takePhoto.mockReturnValueOnce(new Promise(() => {}));
+  await press('Take photo');
+  await act(async () => services.lifecycle.setForeground(false));
+  const { app } = await relaunchAfterCrash();
+  expect(getCollection(app).draftById.size).toBe(1);
+});

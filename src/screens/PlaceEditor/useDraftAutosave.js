@@ -56,7 +56,8 @@ export function useDraftAutosave(form, { placeId, isChanged, toDraft }) {
       callback: ({ name }) => name && scheduleFlush(),
     });
     const stopWatchingLifecycle = lifecycle.subscribe((isForeground) => {
-      if (!isForeground) flushChanges();
+      // The draft that was stored for the camera must stay, even if the form is unchanged.
+      if (!isForeground && timer !== null) flushChanges();
     });
     return () => {
       stopWatchingForm();
