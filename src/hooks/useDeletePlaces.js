@@ -1,7 +1,7 @@
 import { formatCount } from '../domain/counts';
 import { useApp } from '../store/AppContext';
 import { deletePlaces } from '../store/placeActions';
-import { restorePlaces } from '../store/restoreActions';
+import { undoPlaceDeletion } from '../store/restoreActions';
 import { useUndoableAction } from './useUndoableAction';
 
 /** Returns a function that deletes places, offers Undo and resolves with whether it succeeded. */
@@ -12,7 +12,7 @@ export function useDeletePlaces() {
   return (placeIds) =>
     runUndoableAction({
       perform: () => deletePlaces(app, placeIds),
-      undo: () => restorePlaces(app, placeIds),
+      undo: () => undoPlaceDeletion(app, placeIds),
       message: `${placeIds.length === 1 ? 'Place' : formatCount(placeIds.length, 'place')} deleted`,
     });
 }

@@ -7,7 +7,7 @@ export function isRestorable(record) {
 
 function restoreRecords(app, transaction, scheduler, { themeIds, placeIds }) {
   const places = placeIds.map((id) => transaction.getRecord('place', { id })).filter(isRestorable);
-  const themes = [...new Set([...themeIds, ...places.map(({ themeId }) => themeId)])]
+  const themes = [...new Set(themeIds)]
     .map((id) => transaction.getRecord('theme', { id }))
     .filter(isRestorable);
 
@@ -19,11 +19,20 @@ function restoreRecords(app, transaction, scheduler, { themeIds, placeIds }) {
   });
 }
 
-/** Restores deleted places, and their themes if those are deleted too. */
-export function restorePlaces(app, placeIds) {
+/** Restores deleted places to where they were, which is "Unsorted" if their theme is deleted. */
+export function undoPlaceDeletion(app, placeIds) {
   return app.database.transact((transaction, scheduler) =>
     restoreRecords(app, transaction, scheduler, { themeIds: [], placeIds }),
   );
+}
+
+/** Restores deleted places, and their themes if those are deleted too. */
+export function restorePlaces(app, placeIds) {
+  return app.database.transact((transaction, scheduler) => {
+    const places = placeIds.map((id) => transaction.getRecord('place', { id }));
+    const themeIds = places.filter(isRestorable).map(({ themeId }) => themeId);
+    return restoreRecords(app, transaction, scheduler, { themeIds, placeIds });
+  });
 }
 
 /** Restores a deleted theme with the places that were deleted along with it. */

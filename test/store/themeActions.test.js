@@ -1,6 +1,6 @@
 import { readFieldValues } from '../../src/domain/fieldValues';
 import { deletePlaces } from '../../src/store/placeActions';
-import { restorePlaces, restoreTheme } from '../../src/store/restoreActions';
+import { restorePlaces, restoreTheme, undoPlaceDeletion } from '../../src/store/restoreActions';
 import { selectListedThemes } from '../../src/store/selectors';
 import { deleteTheme, getValueLoss, saveTheme } from '../../src/store/themeActions';
 import { addPlace, addTheme, createTestApp, getCollection, getPlace } from '../support/factories';
@@ -121,4 +121,12 @@ describe('deleteTheme', () => {
     await addPlace(app, theme);
     expect(listThemeNames()).toEqual(['Unsorted']);
   });
+});
+
+test('undoing the deletion of an unsorted place does not bring back its theme', async () => {
+  await deleteTheme(app, theme.id);
+  const place = await addPlace(app, theme);
+  await deletePlaces(app, [place.id]);
+  await undoPlaceDeletion(app, [place.id]);
+  expect(listThemeNames()).toEqual(['Unsorted']);
 });
