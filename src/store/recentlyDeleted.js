@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { LIMITS } from '../domain/limits';
 import { UNSORTED_THEME, createPlaceView } from './collectionViews';
 import { isRestorable } from './restoreActions';
@@ -26,12 +26,13 @@ export function listRecentlyDeleted({ themeEntries, placeEntries, metadata }, no
   }
 
   const items = [];
-  const undoneThemeIds = new Set();
+  const undoneAtMsByThemeId = new Map();
   for (const entry of placeEntries.values()) {
     if (!isRestorable(entry.place)) continue;
-    const { themeId, deletionCause } = entry.place;
+    const { themeId, deletionCause, updatedAt } = entry.place;
     if (deletionCause === 'importUndo') {
-      undoneThemeIds.add(themeId);
+      const undoneAtMs = Math.max(Date.parse(updatedAt), undoneAtMsByThemeId.get(themeId) ?? 0);
+      undoneAtMsByThemeId.set(themeId, undoneAtMs);
       continue;
     }
     const storedTheme = themeEntries.get(themeId)?.theme;
@@ -42,8 +43,9 @@ export function listRecentlyDeleted({ themeEntries, placeEntries, metadata }, no
   }
 
   for (const item of themeItemById.values()) {
-    // Undoing an import also deletes the themes that it had created.
-    if (item.placeItems.length === 0 && undoneThemeIds.has(item.id)) continue;
+    // Undoing an import also deletes the themes that it had created, right after their places.
+    const delayMs = Date.parse(item.deletedAt) - (undoneAtMsByThemeId.get(item.id) ?? 0);
+    if (item.placeItems.length === 0 && delayMs < millisecondsInMinute) continue;
     item.placeItems.sort(compareLatestFirst);
     items.push(item);
   }

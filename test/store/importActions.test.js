@@ -1,7 +1,9 @@
 import { planImport, storeImport } from '../../src/store/importActions';
 import { deletePlaces, savePlace } from '../../src/store/placeActions';
+import { listRecentlyDeleted } from '../../src/store/recentlyDeleted';
 import { deleteTheme, saveTheme } from '../../src/store/themeActions';
 import { addPlace, addTheme, createTestApp, getCollection } from '../support/factories';
+import { createManualClock } from '../support/fakes/createManualClock';
 import { importCsv, importFiles, joinLines, listPlaces, writeFiles } from '../support/importing';
 
 const FILES = { 'Cafés.csv': 'name,lat,lon,Wifi\nAroma,48.5,2.5,yes' };
@@ -210,4 +212,17 @@ describe('storeImport', () => {
 
     expect(getCollection(app).places).toHaveLength(600);
   });
+});
+
+test('a theme that is deleted some time after an undone import into it can be restored', async () => {
+  const clock = createManualClock();
+  const app = await createTestApp({ clock });
+  const theme = await addTheme(app);
+  await (await importFiles(FILES, app)).undo();
+  await clock.advanceTime(60 * 60 * 1000);
+  await deleteTheme(app, theme.id);
+
+  expect(listRecentlyDeleted(app.database.getSnapshot(), clock.now())).toMatchObject([
+    { id: theme.id },
+  ]);
 });
