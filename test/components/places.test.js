@@ -70,7 +70,7 @@ describe('PhotoGrid', () => {
     [2, 2],
     [4, 3],
     [5, 5],
-    [6, 4],
+    [6, 5],
   ])('with %i photos shows %i images', async (photoCount, expectedImageCount) => {
     await renderWithProviders(<PhotoGrid theme={THEME} photos={Array(photoCount).fill(PHOTO)} />);
 
