@@ -14,7 +14,13 @@ export async function runScene(
   const devices = [];
 
   async function addDevice(options) {
-    const device = await openDevice(preview, { viewport, fontScale, errors, ...options });
+    const device = await openDevice(preview, {
+      viewport,
+      fontScale,
+      colorScheme: colorSchemes[0],
+      errors,
+      ...options,
+    });
     devices.push(device);
     return device;
   }

@@ -19,6 +19,7 @@ export const LAYOUT = {
   navigationBarHeight: 60,
   heroTitleOverlap: 56,
   wideWindowWidth: 700,
+  lowWindowHeight: 500,
   contentMaxWidth: 640,
   threeColumnWindowWidth: 1050,
   gridMaxWidth: 1100,

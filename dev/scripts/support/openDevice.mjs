@@ -32,9 +32,10 @@ function applyConditions(changes) {
     window.dispatchEvent(new Event(wasOnline ? 'offline' : 'online'));
 }
 
-async function createContext(browser, { viewport, fontScale, location }) {
+async function createContext(browser, { viewport, fontScale, colorScheme, location }) {
   const context = await browser.newContext({
     viewport,
+    colorScheme,
     deviceScaleFactor: 2,
     isMobile: fontScale !== 1,
     locale: 'en-IE',
@@ -78,6 +79,7 @@ export async function openDevice(preview, options = {}) {
   const {
     viewport = { width: 390, height: 844 },
     fontScale = 1,
+    colorScheme = 'light',
     collection = 'empty',
     identitySubject = randomUUID(),
     errors = [],
@@ -90,7 +92,12 @@ export async function openDevice(preview, options = {}) {
     } = {},
   } = options;
 
-  const context = await createContext(preview.browser, { viewport, fontScale, location });
+  const context = await createContext(preview.browser, {
+    viewport,
+    fontScale,
+    colorScheme,
+    location,
+  });
   const page = await context.newPage();
   const safeAreaInsets = getSafeAreaInsets(viewport);
   const session = await context.newCDPSession(page);

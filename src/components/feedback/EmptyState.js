@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 import { SPACING } from '../../design/spacing';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsLowWindow } from '../../hooks/useIsLowWindow';
 import { Button } from '../primitives/Button';
 import { Text } from '../primitives/Text';
 import { StateIllustration } from './StateIllustration';
@@ -30,6 +31,7 @@ export function EmptyState({
   children,
 }) {
   const isLargeText = useIsLargeText();
+  const isLowWindow = useIsLowWindow();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || isInline || isLargeText;
   const isError = tone === 'error';
   // Two enlarged words may not fit on one line.
@@ -39,7 +41,9 @@ export function EmptyState({
 
   const content = (
     <View style={[styles.content, isCompact && styles.compactContent]}>
-      <StateIllustration icon={icon} tone={tone} size={isCompact ? 130 : 180} />
+      {isLowWindow ? null : (
+        <StateIllustration icon={icon} tone={tone} size={isCompact ? 130 : 180} />
+      )}
       <View style={styles.texts}>
         {overline ? (
           <Text variant="label" color={isError ? 'danger' : 'accentText'} align="center">

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../../design/spacing';
+import { LAYOUT, RADII, SPACING } from '../../design/spacing';
 import { CAPPED_FONT_SCALE } from '../../design/typography';
 import { useStyles } from '../../design/useStyles';
+import { useIsLowWindow } from '../../hooks/useIsLowWindow';
 import { ContentColumn } from '../primitives/ContentColumn';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -18,6 +19,7 @@ const TAB_ICONS = {
 /** Use as `tabBar={(props) => <TabBar {...props} />}`: the navigator calls it as a function. */
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles(createStyles);
+  const isLowWindow = useIsLowWindow();
 
   function selectRoute(route, isActive) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -38,7 +40,7 @@ export function TabBar({ state, navigation, insets }) {
               aria-selected={isActive}
               feedback="icon"
               onPress={() => selectRoute(route, isActive)}
-              style={styles.tab}
+              style={[styles.tab, isLowWindow && styles.lowTab]}
             >
               <Icon name={TAB_ICONS[route.name]} size={22} color={color} />
               <Text
@@ -74,6 +76,7 @@ function createStyles(colors) {
       gap: SPACING.xxs,
       paddingTop: 2,
     },
+    lowTab: { minHeight: LAYOUT.minTargetSize, flexDirection: 'row', gap: SPACING.sm },
     dot: { width: 4, height: 4, borderRadius: RADII.full },
     activeDot: { backgroundColor: colors.accentIcon },
   });

@@ -9,6 +9,7 @@ import { PhotoGrid } from './PhotoGrid';
 import { PlacePhoto } from './PlacePhoto';
 import { StatusBarScrim } from './StatusBarScrim';
 
+const MIN_FADE_HEIGHT = 130;
 const MAX_FADE_HEIGHT = 200;
 // The fade is nearly opaque from here down, which keeps the overlapping title legible.
 const OPAQUE_FADE_HEIGHT = 64;
@@ -20,7 +21,7 @@ const OPAQUE_FADE_HEIGHT = 64;
  */
 export function Hero({ height, theme, photo, photos, label, onPress }) {
   const colors = useColors();
-  const fadeHeight = Math.min(MAX_FADE_HEIGHT, height * 0.55);
+  const fadeHeight = Math.min(MAX_FADE_HEIGHT, Math.max(MIN_FADE_HEIGHT, height * 0.55));
 
   if (photos ? photos.length === 0 : !photo) return <GradientHero height={height} theme={theme} />;
 
@@ -50,7 +51,7 @@ export function Hero({ height, theme, photo, photos, label, onPress }) {
           withAlpha(colors.background, 0.85),
           colors.background,
         ]}
-        locations={[0, Math.max(1 - OPAQUE_FADE_HEIGHT / fadeHeight, 0), 1]}
+        locations={[0, 1 - OPAQUE_FADE_HEIGHT / fadeHeight, 1]}
         style={[styles.fade, { height: fadeHeight }]}
       />
     </>

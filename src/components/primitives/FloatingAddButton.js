@@ -10,14 +10,18 @@ import { Touchable } from './Touchable';
 /** Positions itself at the bottom right of its parent, above the safe area. */
 export function FloatingAddButton({ label, onPress, style }) {
   const styles = useStyles(createStyles);
-  const bottom = useSafeAreaInsets().bottom + LAYOUT.floatingGutter;
+  const insets = useSafeAreaInsets();
+  const position = {
+    right: insets.right + LAYOUT.gutter,
+    bottom: insets.bottom + LAYOUT.floatingGutter,
+  };
 
   return (
     <Touchable
       label={label}
       feedback="floating"
       onPress={onPress}
-      style={[styles.button, { bottom }, style]}
+      style={[styles.button, position, style]}
     >
       <Icon name="add" size={26} color="onAccent" />
     </Touchable>
@@ -28,7 +32,6 @@ function createStyles(colors) {
   return StyleSheet.create({
     button: {
       position: 'absolute',
-      right: LAYOUT.gutter,
       width: 56,
       height: 56,
       alignItems: 'center',

@@ -11,6 +11,7 @@ import { useStyles } from '../../design/useStyles';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { formatCoordinates } from '../../domain/geo';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLowWindow } from '../../hooks/useIsLowWindow';
 import { useServices } from '../../store/AppContext';
 
 function describeAddress(pin, { isPending, error }) {
@@ -23,6 +24,7 @@ function describeAddress(pin, { isPending, error }) {
 export function PinPanel({ pin, lookup, isLocationDenied, onConfirm }) {
   const styles = useStyles(createStyles);
   const { hasMapTiles } = useServices().views;
+  const isLowWindow = useIsLowWindow();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + SPACING.xs, LAYOUT.gutter);
   const addressText = pin && describeAddress(pin, lookup);
   useAnnouncement(addressText);
@@ -69,11 +71,15 @@ export function PinPanel({ pin, lookup, isLocationDenied, onConfirm }) {
   }
 
   return (
-    <View style={[styles.panel, { paddingBottom }]}>
-      <Text variant="label" color="textMuted">
-        {pin ? 'Pinned location' : 'No pin yet'}
-      </Text>
-      <View style={styles.details}>{pin ? renderPin() : renderInstructions()}</View>
+    <View style={[styles.panel, isLowWindow && styles.lowPanel, { paddingBottom }]}>
+      <View style={[styles.texts, isLowWindow && styles.filler]}>
+        <Text variant="label" color="textMuted">
+          {pin ? 'Pinned location' : 'No pin yet'}
+        </Text>
+        <View style={[styles.details, !isLowWindow && styles.reserved]}>
+          {pin ? renderPin() : renderInstructions()}
+        </View>
+      </View>
       <Button label="Confirm location" disabled={!pin} onPress={onConfirm} />
     </View>
   );
@@ -89,7 +95,16 @@ function createStyles(colors) {
       backgroundColor: colors.surface,
       boxShadow: SHADOWS.floating,
     },
+    lowPanel: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.xl,
+      paddingTop: SPACING.lg,
+    },
+    texts: { gap: SPACING.xs },
+    filler: { flex: 1 },
+    details: { gap: SPACING.xxs },
     // Three lines fit in every state, so the map does not shift when an address arrives.
-    details: { minHeight: 64, gap: SPACING.xxs, marginBottom: SPACING.sm },
+    reserved: { minHeight: 64, marginBottom: SPACING.sm },
   });
 }

@@ -9,6 +9,7 @@ import { ContentColumn } from '../../components/primitives/ContentColumn';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { SPACING } from '../../design/spacing';
+import { useIsLowWindow } from '../../hooks/useIsLowWindow';
 import { LocationStep } from './LocationStep';
 import { QueueEndState } from './QueueEndState';
 import { useLocationQueue } from './useLocationQueue';
@@ -16,6 +17,7 @@ import { useLocationQueue } from './useLocationQueue';
 export function NeedsLocationScreen({ navigation, route }) {
   const queue = useLocationQueue(route.params?.themeId);
   const { place, totalCount, pendingCount, lastPin } = queue;
+  const isLowWindow = useIsLowWindow();
   const handledCount = totalCount - pendingCount;
   const stepText = `Place ${(handledCount + 1).toLocaleString('en')} of ${totalCount.toLocaleString('en')}`;
   const close = () => navigation.goBack();
@@ -46,9 +48,10 @@ export function NeedsLocationScreen({ navigation, route }) {
               lastPosition={lastPin?.position}
               onAccept={queue.acceptLocation}
             />
+            {isLowWindow ? lastPinBanner : null}
           </FormScrollView>
           <FormFooter label="Skip" variant="outline" onPress={queue.skipPlace}>
-            {lastPinBanner}
+            {isLowWindow ? null : lastPinBanner}
           </FormFooter>
         </>
       ) : (
