@@ -19,6 +19,13 @@ const APPEARANCE_BY_STATUS = {
   },
 };
 
+// Sync that the user has not turned on is no failure.
+const SIGNED_OUT_APPEARANCE = {
+  icon: 'cloud-offline-outline',
+  color: 'textSecondary',
+  fill: 'divider',
+};
+
 function describeUpload({ pendingCount, rejectedRecords, error }) {
   if (error) return 'Some photos or changes didn’t get through. Pinfolio keeps trying.';
   if (rejectedRecords.length > 0) return 'Not everything is in the cloud yet.';
@@ -42,7 +49,12 @@ function getCaption(sync) {
 
 /** Returns the `title`, `caption`, `icon`, `color` and `fill` for a state of `useSync`. */
 export function describeSyncStatus(sync) {
-  return { ...APPEARANCE_BY_STATUS[sync.status], caption: getCaption(sync) };
+  const isSyncOff = sync.status === 'unavailable' && !sync.isSignedIn && !sync.error;
+  return {
+    ...APPEARANCE_BY_STATUS[sync.status],
+    ...(isSyncOff && SIGNED_OUT_APPEARANCE),
+    caption: getCaption(sync),
+  };
 }
 
 export function describeLastSync(lastSyncedAt, nowMs, languageTag) {

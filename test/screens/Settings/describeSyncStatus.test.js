@@ -30,3 +30,9 @@ test('mentions a transfer that keeps failing', () => {
 
   expect(caption).toMatch(/keeps trying/);
 });
+
+test('sync that was never turned on is not coloured as a failure', () => {
+  const sync = { status: 'unavailable', isSignedIn: false, error: null };
+
+  expect(describeSyncStatus(sync).color).toBe('textSecondary');
+});
