@@ -27,10 +27,15 @@ function translateImage({ node }) {
 
 const converter = new NodeHtmlMarkdown({ bulletMarker: '-' }, { img: translateImage });
 
+/** The converter escapes the "_" and "*" of a link that is plain text, which would break it. */
+function unescapeBareLinks(markdown) {
+  return markdown.replace(/https?:\/\/\S+/g, (link) => link.replace(/\\([_*~])/g, '$1'));
+}
+
 /** Returns a description as Markdown, whether it is HTML or plain text. */
 export function convertDescription(text) {
   const hasBlockTags = BLOCK_TAG.test(text);
   if (!hasBlockTags && !INLINE_MARKUP.test(text)) return text;
   const html = hasBlockTags ? text : text.replaceAll('\n', '<br>');
-  return converter.translate(html).replace(/ +$/gm, '').trim();
+  return unescapeBareLinks(converter.translate(html)).replace(/ +$/gm, '').trim();
 }

@@ -194,3 +194,33 @@ describe('GeoJSON', () => {
     expect(plan.skipped).toHaveLength(3);
   });
 });
+
+describe('a My Maps layer that came from a spreadsheet', () => {
+  const body =
+    '<address>1 Quay</address><ExtendedData><Data name="Address"><value>1 Quay</value></Data></ExtendedData>';
+  const files = {
+    'a.kml': createKml(`<Folder><name>Bars.csv</name>${createPlacemark('A', body)}</Folder>`),
+  };
+
+  it('is named without the file extension', async () => {
+    expect((await importFiles(files)).place.themeName).toBe('Bars');
+  });
+
+  it('gets no field that repeats the address', async () => {
+    expect((await importFiles(files)).place.values).toEqual({});
+  });
+});
+
+test('a plain link in an HTML description keeps its underscores', async () => {
+  const body = '<description><![CDATA[See<br>https://a.example/Eiffel_Tower]]></description>';
+  const { place } = await importFiles({ 'a.kml': createKml(createPlacemark('A', body)) });
+
+  expect(place.notesMarkdown).toBe('See\nhttps://a.example/Eiffel_Tower');
+});
+
+test('the url of a GPX 1.0 waypoint is kept', async () => {
+  const waypoint = '<wpt lat="1" lon="2"><name>Hut</name><url>https://a.example</url></wpt>';
+  const { place } = await importFiles({ 'a.gpx': createGpx(waypoint) });
+
+  expect(place.values).toEqual({ Link: 'https://a.example' });
+});

@@ -34,7 +34,11 @@ function readAddress(extensions, properties) {
 
 function listEntries(waypoint, properties) {
   const extensions = findChild(waypoint, 'extensions');
-  const links = (properties.links ?? []).filter(({ href }) => WEB_LINK.test(href));
+  // GPX 1.0 has `url` where 1.1 has `link`.
+  const urls = [
+    ...(properties.links ?? []).map(({ href }) => href),
+    getChildText(waypoint, 'url').trim(),
+  ];
   const ownValues = listChildren(extensions)
     .filter(({ tagName }) => tagName === 'pinfolio:value')
     .map((element) => [element.getAttribute('label') ?? 'Value', element.textContent]);
@@ -44,7 +48,7 @@ function listEntries(waypoint, properties) {
     [EXPORT_LABELS.notes, readNotes(properties)],
     [EXPORT_LABELS.address, readAddress(extensions, properties)],
     ...ownValues,
-    ...links.map(({ href }) => ['Link', href]),
+    ...urls.filter((url) => WEB_LINK.test(url)).map((url) => ['Link', url]),
     ['Phone', properties.gpxx_PhoneNumber],
     ['Elevation (m)', elevation || null],
   ];

@@ -24,7 +24,7 @@ function createListNameLookup() {
     if (!nameByElement.has(element)) {
       const name = getChildText(element, 'name')
         .trim()
-        .replace(/\.km[lz]$/i, '');
+        .replace(/\.(?:km[lz]|csv|xlsx?|gpx)$/i, '');
       const isNamed = name !== '' && !DEFAULT_NAME.test(name);
       nameByElement.set(element, isNamed ? name : getListName(element.parentNode));
     }

@@ -59,7 +59,7 @@ function applyOtherCells(candidate, cells, { getColumns, roleIndexes, pairIndexe
   cells.forEach((cell, index) => {
     if (roleIndexes.has(index)) return;
     const value = typeof cell === 'string' ? cell.trim() : cell;
-    const isRepetition = !isOwnExport && value === candidate.name;
+    const isRepetition = !isOwnExport && (value === candidate.name || value === candidate.address);
     if (value === '' || isRepetition) return;
 
     const column = columns[index];
