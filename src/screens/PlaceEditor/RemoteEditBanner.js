@@ -40,7 +40,7 @@ export function RemoteEditBanner({ changes, onApplied }) {
   return (
     <Banner
       icon="git-compare-outline"
-      message={`Another device changed ${formatNames(labels)} too. Saving keeps what you see here.`}
+      message={`Another device changed ${formatNames(labels)} too.`}
       action={{ label: 'Use its version', onPress: applyChanges }}
     />
   );
