@@ -60,7 +60,10 @@ export const scenes = [
     async run({ page, capture }) {
       await openPlace(page, 'Hikes', 'Old Man of Storr');
       await page.evaluate(() => {
-        window.renderPdf = () => Promise.reject(new Error('Simulated failure of renderPdf'));
+        const error = Object.assign(new Error('Simulated failure'), {
+          code: 'device/print-failed',
+        });
+        window.renderPdf = () => Promise.reject(error);
       });
       const releasePrinter = await holdServiceCalls(page, 'printer', 'printToPdf');
       await clickButton(page, 'Export PDF');

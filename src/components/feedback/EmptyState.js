@@ -32,7 +32,10 @@ export function EmptyState({
 }) {
   const isLargeText = useIsLargeText();
   const isLowWindow = useIsLowWindow();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || isInline || isLargeText;
+  const isSmallPhone = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = isSmallPhone || isInline || isLargeText;
+  // The illustration goes where it would push the action out of view.
+  const hasIllustration = !isLowWindow && !(isInline && isSmallPhone);
   const isError = tone === 'error';
   // Two enlarged words may not fit on one line.
   const titleText = isLargeText ? title : bindLastWord(title);
@@ -41,9 +44,9 @@ export function EmptyState({
 
   const content = (
     <View style={[styles.content, isCompact && styles.compactContent]}>
-      {isLowWindow ? null : (
+      {hasIllustration ? (
         <StateIllustration icon={icon} tone={tone} size={isCompact ? 130 : 180} />
-      )}
+      ) : null}
       <View style={styles.texts}>
         {overline ? (
           <Text variant="label" color={isError ? 'danger' : 'accentText'} align="center">

@@ -13,6 +13,7 @@ import { isModalSheet, isStatusBarBlackAboveSheet } from './modalPresentation';
 
 const FADE_TRANSITION = createTransition('opacity', DURATIONS_MS.fade);
 
+const BUTTON_SLOT_WIDTH = LAYOUT.minTargetSize + SPACING.sm;
 const BACK_BUTTON = { icon: 'chevron-back', label: 'Back' };
 const CLOSE_BUTTON = { icon: 'close', label: 'Close' };
 
@@ -35,8 +36,8 @@ export function NavigationBar({
   const isStatusBarLight = !isSolid || (isModal && isStatusBarBlackAboveSheet());
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
   const buttonVariant = isSolid ? 'outline' : 'overlay';
-  // Equal side widths keep the title centered.
-  const sideWidth = Math.max(actions.length, 1) * (LAYOUT.minTargetSize + SPACING.sm);
+  // Equal side widths keep the title centered, until a long one takes the spare leading space.
+  const sideWidth = Math.max(actions.length, 1) * BUTTON_SLOT_WIDTH;
 
   return (
     <View
@@ -49,7 +50,7 @@ export function NavigationBar({
       {isStatusBarLight ? <LightStatusBar /> : null}
       <Animated.View style={[styles.background, { opacity: isSolid ? 1 : 0 }, FADE_TRANSITION]} />
       <View style={[styles.row, styles.passThrough]}>
-        <View style={[styles.side, { minWidth: sideWidth }]}>
+        <View style={[styles.side, styles.leadingSide, { width: sideWidth }]}>
           {onBack ? (
             <IconButton
               {...(isModal ? CLOSE_BUTTON : BACK_BUTTON)}
@@ -101,7 +102,8 @@ function createStyles(colors) {
       paddingHorizontal: LAYOUT.floatingGutter,
     },
     side: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    leadingSide: { minWidth: BUTTON_SLOT_WIDTH, flexShrink: 1000 },
     trailingSide: { justifyContent: 'flex-end' },
-    title: { flex: 1 },
+    title: { flexGrow: 1, flexShrink: 1 },
   });
 }

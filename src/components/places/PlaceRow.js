@@ -46,7 +46,9 @@ function PlaceRowView({
           <View style={styles.metadata}>
             <StarRating rating={place.rating} />
             {distanceText ? (
-              <Text variant="label" color="textMuted">{` · ${distanceText}`}</Text>
+              <Text variant="label" color="textMuted">
+                {distanceText}
+              </Text>
             ) : null}
           </View>
           {excerpt ? (
@@ -101,6 +103,11 @@ function createStyles(colors) {
       paddingVertical: SPACING.lg,
     },
     texts: { flex: 1, gap: SPACING.xxs },
-    metadata: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    metadata: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: SPACING.md,
+    },
   });
 }

@@ -46,7 +46,8 @@ export function AddressSearchBar({
           <IconButton icon="close-outline" variant="floating" label="Close" onPress={onClose} />
           <SearchField
             isFloating
-            placeholder="Search an address or name"
+            label="Search an address or name"
+            placeholder="Address or name"
             value={text}
             onChangeText={changeText}
             onFocus={onSearchStart}

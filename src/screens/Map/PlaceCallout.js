@@ -32,19 +32,19 @@ export function PlaceCallout({ place, onPress }) {
           <Text variant="heading" numberOfLines={2}>
             {place.name}
           </Text>
-          <StarRating rating={place.rating} />
-          <View style={styles.metadata}>
+          <View style={styles.facts}>
+            <StarRating rating={place.rating} />
+            {distanceText ? (
+              <Text variant="label" color="textMuted">
+                {distanceText}
+              </Text>
+            ) : null}
+          </View>
+          <View style={styles.themeRow}>
             <ColorDot color={theme.color} />
             <Text variant="userLabel" color="textMuted" numberOfLines={1} style={styles.themeName}>
               {theme.name}
             </Text>
-            {distanceText ? (
-              <Text
-                variant="userLabel"
-                color="textMuted"
-                style={styles.distance}
-              >{`· ${distanceText}`}</Text>
-            ) : null}
           </View>
         </View>
         <Icon name="chevron-forward" size={16} color="textMuted" />
@@ -56,7 +56,13 @@ export function PlaceCallout({ place, onPress }) {
 const styles = StyleSheet.create({
   callout: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.lg },
   texts: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
-  metadata: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  facts: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  themeRow: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   themeName: { flexShrink: 1 },
-  distance: { flexShrink: 0 },
 });

@@ -31,7 +31,13 @@ const SOURCES = [
 
 export function ImportHelpSheet({ isOpen, onClose, onImport }) {
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} overline="Import" title="Bring your places">
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      overline="Import"
+      title="Bring your places"
+      footer={<Button label="Choose files" onPress={onImport} />}
+    >
       <View style={styles.sources}>
         {SOURCES.map(({ name, steps, link }) => (
           <View key={name} style={styles.source}>
@@ -42,7 +48,6 @@ export function ImportHelpSheet({ isOpen, onClose, onImport }) {
             {link ? <LinkButton {...link} style={styles.link} /> : null}
           </View>
         ))}
-        <Button label="Choose files" onPress={onImport} />
       </View>
     </BottomSheet>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DateField } from '../../components/forms/DateField';
 import { FieldError } from '../../components/forms/FieldError';
 import { SPACING } from '../../design/spacing';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { NumberBoundField } from './NumberBoundField';
 
 /** The lower and upper bound of a number or date field. */
@@ -11,7 +12,9 @@ export function RangeCondition({ field, condition, onChange }) {
   const isNumber = field.type === 'number';
   // Dates are stacked, because the calendar of iOS opens below its row and needs the full width.
   const BoundField = isNumber ? NumberBoundField : DateField;
-  const boundProps = { isUserLabel: true, style: isNumber && styles.half };
+  const isLargeText = useIsLargeText();
+  const isRow = isNumber && !isLargeText;
+  const boundProps = { isUserLabel: true, style: isRow && styles.half };
 
   function changeBounds(bounds) {
     const range = { type: field.type, min, max, ...bounds };
@@ -20,7 +23,7 @@ export function RangeCondition({ field, condition, onChange }) {
 
   return (
     <View>
-      <View style={[styles.bounds, isNumber && styles.row]}>
+      <View style={[styles.bounds, isRow && styles.row]}>
         <BoundField
           label={`${field.label} from`}
           value={min}
