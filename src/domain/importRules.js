@@ -1,4 +1,5 @@
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+import { BYTES_PER_MEGABYTE } from './limits';
+import { hasContent } from './recordStates';
 
 /** `fileBytes` applies to each chosen file, `inflatedBytes` to all archives of one import. */
 export const IMPORT_LIMITS = {
@@ -8,7 +9,7 @@ export const IMPORT_LIMITS = {
 
 /** A place that the user deleted stays deleted, but an undone import can be repeated. */
 export function canImportOver(storedPlace) {
-  return !storedPlace || storedPlace.purged || storedPlace.deletionCause === 'importUndo';
+  return !hasContent(storedPlace) || storedPlace.deletionCause === 'importUndo';
 }
 
 /**

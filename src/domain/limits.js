@@ -1,3 +1,5 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
 /** Lengths are in code points. Counts apply to what the user adds, never to a pull. */
 export const LIMITS = {
   placeCount: 50000,

@@ -1,3 +1,4 @@
+export const PHOTO_DIRECTORY = 'photos';
 export const JPEG_QUALITY = 0.8;
 export const THUMBNAIL_EDGE = 300;
 
@@ -6,5 +7,12 @@ export const PHOTO_EDGE_BY_QUALITY = { high: 2048, small: 1280 };
 
 /** Returns the paths of a photo's files, relative to the document directory. */
 export function getPhotoPaths(photoId) {
-  return { localUri: `photos/${photoId}.jpg`, thumbnailUri: `photos/${photoId}.thumbnail.jpg` };
+  return {
+    localUri: `${PHOTO_DIRECTORY}/${photoId}.jpg`,
+    thumbnailUri: `${PHOTO_DIRECTORY}/${photoId}.thumbnail.jpg`,
+  };
+}
+
+export function hasPhotoFiles(photo) {
+  return Boolean(photo?.localUri && photo.thumbnailUri);
 }

@@ -1,24 +1,13 @@
 import { z } from 'zod';
 import { formatFieldInput, parseFieldInput } from './fieldInput';
 import { readFieldValue } from './fieldValues';
+import { BLANK_PLACE_CONTENT, PLACE_CONTENT_KEYS } from './placeContent';
 import { placeSchema } from './schemas';
 import { appendLabelledValues, listMissingValues, transferValues } from './valueTransfer';
 import { pickChanges } from './versions';
 
 // The place editor's form holds the editable properties of a place, `inputs` (by field id), and
 // `carriedValues`: values of a previous theme that will be appended to the notes on saving.
-
-const BLANK_PROPERTIES = {
-  name: '',
-  themeId: null,
-  rating: 0,
-  photoId: null,
-  notesMarkdown: '',
-  latitude: null,
-  longitude: null,
-  address: null,
-};
-const PROPERTY_KEYS = Object.keys(BLANK_PROPERTIES);
 
 export const NOTES_OVERFLOW_MESSAGE =
   'The notes are too long to take the values that the new theme has no field for. Shorten them first.';
@@ -34,14 +23,14 @@ function createInputs(place, fields, locale) {
 
 /** Returns the form of `place`, or a blank one if it is null. */
 export function createPlaceForm(place, fields, locale) {
-  const properties = PROPERTY_KEYS.map((key) => [key, (place ?? BLANK_PROPERTIES)[key]]);
+  const properties = PLACE_CONTENT_KEYS.map((key) => [key, (place ?? BLANK_PLACE_CONTENT)[key]]);
   const inputs = createInputs(place, fields, locale);
   return { ...Object.fromEntries(properties), inputs, carriedValues: [] };
 }
 
 /** Returns only what the user changed: an empty object if nothing. */
 export function getFormChanges(originalForm, form) {
-  const changes = pickChanges(originalForm, form, PROPERTY_KEYS);
+  const changes = pickChanges(originalForm, form, PLACE_CONTENT_KEYS);
 
   // A position and its address are one value, which must never mix two devices' edits.
   const { latitude, longitude, address } = form;

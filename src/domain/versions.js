@@ -27,8 +27,3 @@ export function pickChanges(original, edited, keys) {
   const changedKeys = keys.filter((key) => edited[key] !== original?.[key]);
   return Object.fromEntries(changedKeys.map((key) => [key, edited[key]]));
 }
-
-/** True for a record that exists and is neither a tombstone nor a purged stub. */
-export function isLive(record) {
-  return Boolean(record) && !record.deleted;
-}

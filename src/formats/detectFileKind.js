@@ -1,5 +1,5 @@
 import { BACKUP_HEAD_LENGTH, isBackupHead } from './backup/backupFormat';
-import { MAX_FILE_BYTES as MAX_SPOT_BYTES, listJsonPaths } from './spot/readSpot';
+import { MAX_SPOT_BYTES, listJsonPaths } from './spot/readSpot';
 import { isZip, openZip } from './zip/openZip';
 
 async function readHead(files, uri) {

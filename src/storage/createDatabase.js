@@ -8,6 +8,8 @@ const DEFAULT_METADATA = {
   deviceId: null,
   photoQuality: 'high',
   sortOrderByThemeId: {},
+  // While the camera is open, the id of the draft that its photo is for.
+  cameraPlaceId: null,
   // Null while sync is off.
   signedInUid: null,
   // The account that the SyncRecords and the cursor describe. Null until the first sync.

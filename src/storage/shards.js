@@ -1,4 +1,5 @@
 import { AppError } from '../domain/AppError';
+import { BYTES_PER_MEGABYTE } from '../domain/limits';
 import { TABLE_NAMES } from './entries';
 
 const FORMAT_VERSION = 1;
@@ -6,7 +7,7 @@ const KEY_PREFIX = 'pinfolio/';
 export const METADATA_KEY = `${KEY_PREFIX}metadata`;
 
 // Android cannot read a row of about 2 MB back.
-const MAX_VALUE_BYTES = 1.5 * 1024 * 1024;
+const MAX_VALUE_BYTES = 1.5 * BYTES_PER_MEGABYTE;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
 // Ids are hexadecimal, so two digits give 256 shards a table.

@@ -1,6 +1,7 @@
 import { AppError } from '../domain/AppError';
+import { isLive } from '../domain/recordStates';
 import { STORED_RECORD_SCHEMAS } from '../domain/schemas';
-import { advanceVersionVector, getNextUpdatedAt, isLive, isNewerVersion } from '../domain/versions';
+import { advanceVersionVector, getNextUpdatedAt, isNewerVersion } from '../domain/versions';
 import {
   createEmptyEntry,
   findRecord,

@@ -1,9 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { getPhotoPaths } from '../domain/photos';
+import { getPhotoPaths, hasPhotoFiles } from '../domain/photos';
+import { hasContent, isLive } from '../domain/recordStates';
 import { createTaskScheduler } from '../domain/taskScheduler';
-import { isLive } from '../domain/versions';
 import { createFileName } from '../formats/fileNames';
-import { hasContent, hasPhotoFiles } from '../sync/references';
 import { getLiveFields } from './collectionViews';
 
 const BACKUP_DIRECTORY = 'backups';

@@ -1,9 +1,9 @@
 import { LIMITS } from '../domain/limits';
 import { getNameKey } from '../domain/names';
-import { isLive, isNewerVersion } from '../domain/versions';
+import { isLive, isRestorable } from '../domain/recordStates';
+import { isNewerVersion } from '../domain/versions';
 import { findRecord } from '../storage/entries';
 import { getLiveFields } from './collectionViews';
-import { isRestorable } from './restoreActions';
 
 /**
  * Returns the record to restore for a live `backupRecord`, or null if `storedRecord` stays. A later

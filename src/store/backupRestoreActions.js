@@ -1,6 +1,6 @@
 import { getPhotoPaths } from '../domain/photos';
+import { isLive } from '../domain/recordStates';
 import { createTaskScheduler } from '../domain/taskScheduler';
-import { isLive } from '../domain/versions';
 import { createEmptyEntry, findRecord } from '../storage/entries';
 import { chunkByShard } from '../storage/shards';
 import { arePhotoFilesPresent } from './backupActions';

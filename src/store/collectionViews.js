@@ -1,4 +1,4 @@
-import { isLive } from '../domain/versions';
+import { isLive } from '../domain/recordStates';
 
 /** Holds the places whose theme was deleted on another device. It is never stored. */
 export const UNSORTED_THEME = {

@@ -1,4 +1,4 @@
-import { isLive } from '../domain/versions';
+import { isLive } from '../domain/recordStates';
 
 /** Stores the unsaved form of the place editor. `draft` is `{id, isNewPlace, photoId, formJson}`. */
 export function saveDraft({ database }, draft) {

@@ -1,8 +1,8 @@
 import { AppError } from '../domain/AppError';
 import { findStoredValue } from '../domain/fieldValues';
 import { IMPORT_LIMITS } from '../domain/importRules';
+import { isLive } from '../domain/recordStates';
 import { createTaskScheduler } from '../domain/taskScheduler';
-import { isLive } from '../domain/versions';
 import { chunkByShard } from '../storage/shards';
 import { writeImportedPlace, writeImportedThemes } from './importRecords';
 import { assertPlaceCapacity, deletePlaces } from './placeActions';

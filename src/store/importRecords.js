@@ -1,8 +1,8 @@
 import { AppError } from '../domain/AppError';
 import { getFieldValueId } from '../domain/fieldValues';
 import { IMPORTED_UPDATED_AT, canImportOver } from '../domain/importRules';
+import { isLive } from '../domain/recordStates';
 import { RECORD_SCHEMAS, fieldDefSchema, themeSchema } from '../domain/schemas';
-import { isLive } from '../domain/versions';
 import { writePlace } from './placeActions';
 
 function createRecord({ changeTag }, content) {

@@ -1,7 +1,7 @@
 import { AppError } from '../domain/AppError';
 import { readFieldValues } from '../domain/fieldValues';
+import { isLive } from '../domain/recordStates';
 import { transferValues } from '../domain/valueTransfer';
-import { isLive } from '../domain/versions';
 import { writePlace } from './placeActions';
 import { selectFields } from './selectors';
 

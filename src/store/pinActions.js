@@ -1,5 +1,5 @@
 import { hasLocation } from '../domain/geo';
-import { isLive } from '../domain/versions';
+import { isLive } from '../domain/recordStates';
 
 /**
  * Gives each of `pins`, `{id, latitude, longitude, address}`, to its place if that has no location.

@@ -1,18 +1,11 @@
 import { AppError } from '../domain/AppError';
 import { findStoredValue, getFieldValueId } from '../domain/fieldValues';
 import { LIMITS } from '../domain/limits';
-import { isLive } from '../domain/versions';
+import { BLANK_PLACE_CONTENT } from '../domain/placeContent';
+import { hasContent, isLive } from '../domain/recordStates';
 import { deleteDraft } from './draftActions';
 
-const NEW_PLACE_DEFAULTS = {
-  rating: 0,
-  latitude: null,
-  longitude: null,
-  address: null,
-  notesMarkdown: '',
-  photoId: null,
-  importedFrom: false,
-};
+const NEW_PLACE_DEFAULTS = { ...BLANK_PLACE_CONTENT, importedFrom: false };
 
 export function assertPlaceCapacity({ collectionStore }, addedCount) {
   const placeCount = collectionStore.getState().placeById.size + addedCount;
@@ -33,7 +26,7 @@ export function writeFieldValues(transaction, placeId, valueByFieldId) {
 /** The transaction step of `savePlace`, for actions that write many places. */
 export function writePlace(transaction, { id, changes, valueByFieldId = {} }) {
   const storedPlace = transaction.getRecord('place', { id });
-  const isNew = !storedPlace || storedPlace.purged;
+  const isNew = !hasContent(storedPlace);
   const defaults = isNew ? { ...NEW_PLACE_DEFAULTS, createdAt: transaction.timestamp } : null;
 
   transaction.editRecord('place', {

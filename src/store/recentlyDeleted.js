@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { LIMITS } from '../domain/limits';
+import { hasContent, isRestorable } from '../domain/recordStates';
 import { UNSORTED_THEME, createPlaceView } from './collectionViews';
-import { isRestorable } from './restoreActions';
 
 function compareLatestFirst(first, second) {
   if (first.deletedAt !== second.deletedAt) return first.deletedAt > second.deletedAt ? -1 : 1;
@@ -36,7 +36,7 @@ export function listRecentlyDeleted({ themeEntries, placeEntries, metadata }, no
       continue;
     }
     const storedTheme = themeEntries.get(themeId)?.theme;
-    const theme = storedTheme && !storedTheme.purged ? storedTheme : UNSORTED_THEME;
+    const theme = hasContent(storedTheme) ? storedTheme : UNSORTED_THEME;
     const item = createItem(entry.place, { theme, place: createPlaceView(entry) });
     const group = deletionCause === 'theme' ? themeItemById.get(themeId) : null;
     if (item.daysLeft > 0) (group?.placeItems ?? items).push(item);

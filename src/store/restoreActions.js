@@ -1,9 +1,6 @@
+import { isRestorable } from '../domain/recordStates';
 import { assertPlaceCapacity } from './placeActions';
 import { assertThemeCapacity } from './themeActions';
-
-export function isRestorable(record) {
-  return Boolean(record?.deleted) && !record.purged;
-}
 
 function restoreRecords(app, transaction, scheduler, { themeIds, placeIds }) {
   const places = placeIds.map((id) => transaction.getRecord('place', { id })).filter(isRestorable);

@@ -1,13 +1,14 @@
 import { AppError } from '../domain/AppError';
 import { LIMITS } from '../domain/limits';
 import { getNameKey } from '../domain/names';
+import { JPEG_QUALITY, PHOTO_EDGE_BY_QUALITY } from '../domain/photos';
+import { isLive } from '../domain/recordStates';
 import { transferValues } from '../domain/valueTransfer';
-import { isLive } from '../domain/versions';
 import { addPhoto } from './photoActions';
 import { assertPlaceCapacity, writePlace } from './placeActions';
 import { assertThemeCapacity, writeTheme } from './themeActions';
 
-const PREVIEW_IMAGE_OPTIONS = { maxEdge: 1280, quality: 0.8 };
+const PREVIEW_IMAGE_OPTIONS = { maxEdge: PHOTO_EDGE_BY_QUALITY.small, quality: JPEG_QUALITY };
 
 /** Keeps the fields that a theme can hold. The values of the others go to the notes. */
 function createNewTheme(fileTheme, createUuid) {

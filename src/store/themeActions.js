@@ -1,8 +1,9 @@
 import { AppError } from '../domain/AppError';
 import { convertFieldValue, readFieldValue } from '../domain/fieldValues';
 import { LIMITS } from '../domain/limits';
+import { hasContent, isLive } from '../domain/recordStates';
 import { themeFieldsSchema } from '../domain/schemas';
-import { isLive, pickChanges } from '../domain/versions';
+import { pickChanges } from '../domain/versions';
 import { movePlaces } from './moveActions';
 import { deletePlaces, writeFieldValues } from './placeActions';
 import { selectFields, selectThemePlaces } from './selectors';
@@ -90,7 +91,7 @@ export function getValueLoss(app, theme, originalTheme) {
 export function writeTheme(transaction, theme, originalTheme = null) {
   const changes = pickChanges(originalTheme, theme, ['name', 'icon', 'color']);
   const storedTheme = transaction.getRecord('theme', theme);
-  if (!storedTheme || storedTheme.purged) {
+  if (!hasContent(storedTheme)) {
     // Entries are never removed, so their count puts a new theme after the existing ones.
     const { snapshot, changedEntries } = transaction;
     changes.sortIndex = snapshot.themeEntries.size + changedEntries.themeEntries.size;

@@ -1,4 +1,5 @@
-import { hasPhotoFiles, isRecordInUse } from './references';
+import { hasPhotoFiles } from '../domain/photos';
+import { isRecordInUse } from './references';
 import { isSameVersion, resolveConflict } from './resolveConflict';
 
 function markSynced(transaction, entity, record) {

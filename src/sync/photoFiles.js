@@ -1,10 +1,10 @@
-import { getPhotoPaths } from '../domain/photos';
-import { hasContent } from './references';
+import { millisecondsInDay } from 'date-fns/constants';
 
-const PHOTO_DIRECTORY = 'photos';
+import { PHOTO_DIRECTORY, getPhotoPaths } from '../domain/photos';
+import { hasContent } from '../domain/recordStates';
 
 // A new or restored photo has its files a moment before it has its record.
-const ORPHAN_GRACE_PERIOD_MS = 24 * 60 * 60 * 1000;
+const ORPHAN_GRACE_PERIOD_MS = millisecondsInDay;
 
 export async function removePhotoFiles(files, photoId) {
   for (const path of Object.values(getPhotoPaths(photoId))) {

@@ -1,7 +1,7 @@
-import { getPhotoPaths } from '../domain/photos';
+import { getPhotoPaths, hasPhotoFiles } from '../domain/photos';
 import { findSyncRecord } from '../storage/entries';
 import { removePhotoFiles } from './photoFiles';
-import { hasPhotoFiles, isPhotoReferenced } from './references';
+import { isPhotoReferenced } from './references';
 
 const TRANSFER_TIMEOUT_MS = 2 * 60 * 1000;
 

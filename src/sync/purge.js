@@ -1,15 +1,18 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { LIMITS } from '../domain/limits';
+import { hasContent, isRestorable } from '../domain/recordStates';
 import { STUB_SCHEMAS } from '../domain/schemas';
 import { getNextUpdatedAt } from '../domain/versions';
 import { findSyncRecord } from '../storage/entries';
 import { chunkEntriesByShard } from './chunks';
 import { removeOrphanedFiles, removePhotoFiles } from './photoFiles';
-import { hasContent, isPhotoReferenced } from './references';
+import { isPhotoReferenced } from './references';
 
-const RETENTION_MS = LIMITS.retentionDays * 24 * 60 * 60 * 1000;
+const RETENTION_MS = LIMITS.retentionDays * millisecondsInDay;
 
 function isExpiredTombstone(record, { cutoff }) {
-  return hasContent(record) && record.deleted && record.updatedAt <= cutoff;
+  return isRestorable(record) && record.updatedAt <= cutoff;
 }
 
 /** True once no restore can undo the purge of `record`, so that its children can go too. */

@@ -1,3 +1,5 @@
+import { hasPhotoFiles } from '../domain/photos';
+import { hasContent } from '../domain/recordStates';
 import { listKeptVersions } from '../storage/entries';
 
 const purgedFieldIdsByThemeEntries = new WeakMap();
@@ -17,11 +19,6 @@ function getPurgedFieldIds({ themeEntries }) {
   return purgedFieldIdsByThemeEntries.get(themeEntries);
 }
 
-/** True for a record that exists and is not a stub. */
-export function hasContent(record) {
-  return Boolean(record) && !record.purged;
-}
-
 /**
  * True if `record` belongs to something that this device still has. Another device may have purged
  * it nevertheless, when it had not heard of a restore, an offline edit or a kept version.
@@ -37,8 +34,4 @@ export function isRecordInUse(snapshot, entry, entity, record) {
     default:
       return false;
   }
-}
-
-export function hasPhotoFiles(photo) {
-  return Boolean(photo?.localUri && photo.thumbnailUri);
 }

@@ -1,17 +1,7 @@
 import { IMPORTED_UPDATED_AT, canImportOver } from '../domain/importRules';
-import { isLive, isNewerVersion, pickChanges } from '../domain/versions';
-
-/** What a user edits in a place record. */
-export const PLACE_CONTENT_KEYS = [
-  'themeId',
-  'name',
-  'rating',
-  'latitude',
-  'longitude',
-  'address',
-  'notesMarkdown',
-  'photoId',
-];
+import { PLACE_CONTENT_KEYS } from '../domain/placeContent';
+import { isLive } from '../domain/recordStates';
+import { isNewerVersion, pickChanges } from '../domain/versions';
 
 /** A stub has the version of the tombstone that it replaces, and counts as the later of the two. */
 export function isSupersededBy(record, otherRecord) {

@@ -1,5 +1,5 @@
-import { BYTES_PER_MEGABYTE, IMPORT_LIMITS } from '../importRules';
-import { LIMITS } from '../limits';
+import { IMPORT_LIMITS } from '../importRules';
+import { BYTES_PER_MEGABYTE, LIMITS } from '../limits';
 
 const formatMegabytes = (byteCount) => `${byteCount / BYTES_PER_MEGABYTE} MB`;
 const SAVE_AS_UTF_8 = 'Save it again as UTF-8 (in Excel, choose “CSV UTF-8”).';

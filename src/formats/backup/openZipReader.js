@@ -1,10 +1,11 @@
 import { inflateSync } from 'fflate';
+import { BYTES_PER_MEGABYTE } from '../../domain/limits';
 import { computeChecksum } from './computeChecksum';
 import { readDataOffset, readRange, readZipDirectory } from './zipDirectory';
 
 const DEFLATE_METHOD = 8;
 // Several times the largest photo and the largest list entry.
-const MAX_ENTRY_BYTES = 16 * 1024 * 1024;
+const MAX_ENTRY_BYTES = 16 * BYTES_PER_MEGABYTE;
 
 /**
  * Reads a zip archive one entry at a time, through its central directory. fflate's streaming

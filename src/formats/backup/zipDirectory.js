@@ -1,5 +1,7 @@
 import { strFromU8 } from 'fflate';
 
+import { BYTES_PER_MEGABYTE } from '../../domain/limits';
+
 // Record layouts are those of PKWARE's APPNOTE.TXT, section 4.3.
 const END_RECORD = { signature: 0x06054b50, length: 22 };
 const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 };
@@ -10,7 +12,7 @@ const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const ZIP64_EXTRA_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
 // More than twice the directory of 50,000 places with photos.
-const MAX_DIRECTORY_BYTES = 32 * 1024 * 1024;
+const MAX_DIRECTORY_BYTES = 32 * BYTES_PER_MEGABYTE;
 
 function createView(bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);

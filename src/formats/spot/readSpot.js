@@ -1,16 +1,16 @@
 import { AppError } from '../../domain/AppError';
+import { BYTES_PER_MEGABYTE } from '../../domain/limits';
 import { openZip } from '../zip/openZip';
 import { JSON_ENTRY_NAME, PHOTO_ENTRY_NAME, spotSchema } from './spotSchema';
 
-const MEGABYTE = 1024 * 1024;
-export const MAX_FILE_BYTES = 25 * MEGABYTE;
-const MAX_INFLATED_BYTES = 50 * MEGABYTE;
-const MAX_JSON_BYTES = 5 * MEGABYTE;
+export const MAX_SPOT_BYTES = 25 * BYTES_PER_MEGABYTE;
+const MAX_INFLATED_BYTES = 50 * BYTES_PER_MEGABYTE;
+const MAX_JSON_BYTES = 5 * BYTES_PER_MEGABYTE;
 
 /** Lets a caller refuse a file before reading it into memory. */
 export function assertSpotSize(byteCount) {
-  if (byteCount > MAX_FILE_BYTES) {
-    throw new AppError('spot/too-large', `byteCount ${byteCount} exceeds ${MAX_FILE_BYTES}`);
+  if (byteCount > MAX_SPOT_BYTES) {
+    throw new AppError('spot/too-large', `byteCount ${byteCount} exceeds ${MAX_SPOT_BYTES}`);
   }
 }
 

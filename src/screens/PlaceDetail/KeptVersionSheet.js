@@ -7,7 +7,7 @@ import { Text } from '../../components/primitives/Text';
 import { SPACING } from '../../design/spacing';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useApp } from '../../store/AppContext';
-import { dismissKeptVersion, restoreKeptVersion } from '../../store/syncActions';
+import { dismissKeptVersion, restoreKeptVersion } from '../../store/keptVersionActions';
 import { listDifferences } from './listDifferences';
 import { VersionChoice } from './VersionChoice';
 

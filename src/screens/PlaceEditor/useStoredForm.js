@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { createPlaceForm } from '../../domain/placeForm';
+import { hasContent } from '../../domain/recordStates';
 import { useCollection, useServices } from '../../store/AppContext';
 import { selectFields } from '../../store/selectors';
 import { usePlaceEntry } from './usePlaceEntry';
@@ -11,9 +12,7 @@ import { usePlaceEntry } from './usePlaceEntry';
  */
 export function useStoredForm(placeId) {
   const { locale } = useServices();
-  const record = usePlaceEntry(placeId, (entry) =>
-    entry?.place?.purged ? null : (entry?.place ?? null),
-  );
+  const record = usePlaceEntry(placeId, (entry) => (hasContent(entry?.place) ? entry.place : null));
   const fieldValues = usePlaceEntry(placeId, (entry) => record && entry.fieldValues);
   const fields = useCollection((collection) => selectFields(collection, record?.themeId));
 

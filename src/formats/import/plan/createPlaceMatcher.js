@@ -1,8 +1,8 @@
 import { computeDistanceKm, hasLocation } from '../../../domain/geo';
 import { canImportOver } from '../../../domain/importRules';
 import { getNameKey } from '../../../domain/names';
+import { hasContent, isLive } from '../../../domain/recordStates';
 import { placeSchema } from '../../../domain/schemas';
-import { isLive } from '../../../domain/versions';
 import { derivePlaceId, getPositionKey } from './duplicateKeys';
 
 // How far a pin that the user has chosen for an address can be from another app's.
@@ -55,7 +55,7 @@ export async function createPlaceMatcher(candidates, placeEntries, scheduler) {
   function canKeepExportedId(candidate) {
     if (!uniqueExportedIds.has(candidate.exportedId)) return false;
     const place = getPlace(candidate.exportedId);
-    if (!place || place.purged || place.importedFrom) return true;
+    if (!hasContent(place) || place.importedFrom) return true;
     return isLive(place) && place.name === candidate.name;
   }
 

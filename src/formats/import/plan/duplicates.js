@@ -2,8 +2,8 @@ import { hasLocation } from '../../../domain/geo';
 import { canImportOver } from '../../../domain/importRules';
 import { LIMITS } from '../../../domain/limits';
 import { getNameKey } from '../../../domain/names';
+import { isLive } from '../../../domain/recordStates';
 import { truncateText } from '../../../domain/truncateText';
-import { isLive } from '../../../domain/versions';
 import { createPlaceMatcher } from './createPlaceMatcher';
 import { derivePlaceId } from './duplicateKeys';
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../../domain/limits';
 import { getNameKey } from '../../../domain/names';
-import { isLive } from '../../../domain/versions';
+import { isLive } from '../../../domain/recordStates';
 import { deriveUsableId } from './deriveId';
 
 /**

@@ -1,8 +1,8 @@
 import { LIMITS } from '../../../domain/limits';
 import { getNameKey } from '../../../domain/names';
+import { isLive } from '../../../domain/recordStates';
 import { DEFAULT_THEME_ICON, suggestThemeColor } from '../../../domain/themeAppearance';
 import { truncateText } from '../../../domain/truncateText';
-import { isLive } from '../../../domain/versions';
 import { deriveUsableId } from './deriveId';
 import { getListName } from './duplicates';
 import { joinLines } from './planPlace';
