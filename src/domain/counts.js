@@ -1,4 +1,9 @@
-/** Spells a count with its noun: "1 place", "1,500 places". */
+/** The interface is in English, so its counts are grouped the English way in every locale. */
+export function formatInteger(integer) {
+  return integer.toLocaleString('en');
+}
+
+/** Formats a count with its noun: "1 place", "1,500 places". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }

@@ -65,7 +65,7 @@ export function readFieldValues(fieldValues, fields) {
   return fields.map((field) => ({ ...field, value: readFieldValue(fieldValues, field) }));
 }
 
-/** Spells a value for the notes and for files, independent of the locale. */
+/** Formats a value for the notes and for files, independent of the locale. */
 export function formatPlainValue(value) {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   return String(value);

@@ -19,7 +19,7 @@ export function computeDistanceKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** Returns a function that spells a distance in the locale's unit, such as "1.2 km". */
+/** Returns a function that formats a distance in the locale's unit, such as "1.2 km". */
 export function createDistanceFormatter({ languageTag, usesMiles }) {
   const numberFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatInteger } from './counts';
+
 const ANY_SURROGATE = /[\ud800-\udfff]/;
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 
@@ -14,6 +16,6 @@ function replaceLoneSurrogates(text) {
  */
 export function createTextSchema(maxLength, stringSchema = z.string()) {
   return stringSchema
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`)
+    .max(maxLength, `Use at most ${formatInteger(maxLength)} characters`)
     .overwrite(replaceLoneSurrogates);
 }

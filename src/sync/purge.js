@@ -162,7 +162,7 @@ async function runPurgePass({ services, database, scope }, nowMs) {
 }
 
 /**
- * Replaces what was deleted 30 days before `nowMs` with stubs, and removes photo files that
+ * Replaces what was deleted `RETENTION_MS` before `nowMs` with stubs, and removes photo files that
  * nothing refers to. Resolves with whether it purged any record. On a device that has synced, the
  * children of such a record wait for a later call, after the cloud has acknowledged its stub.
  */

@@ -132,7 +132,7 @@ describe('DateField', () => {
     expect(screen.queryByTestId('date-picker')).toBeNull();
   });
 
-  test('spells the date in the locale', async () => {
+  test('formats the date in the locale', async () => {
     await renderWithProviders(
       <DateField label="Visited" value="2026-01-01" onChange={onChange} />,
       { locale: { languageTag: 'en-GB' } },

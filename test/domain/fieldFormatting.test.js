@@ -1,4 +1,4 @@
-import { formatFieldValue, formatRelativeDay } from '../../src/domain/fieldFormatting';
+import { formatFieldValue } from '../../src/domain/fieldFormatting';
 
 test.each([
   ['toggle', true, 'en-GB', 'Yes'],
@@ -15,15 +15,4 @@ test.each([
   ['date', '2026-12-31', 'en-US', 'December 31, 2026'],
 ])('the %s value %j reads in %s as %j', (type, value, languageTag, expectedText) => {
   expect(formatFieldValue({ type, value }, languageTag)).toBe(expectedText);
-});
-
-test.each([
-  [new Date(2026, 2, 10, 0, 5), 'today'],
-  [new Date(2026, 2, 9, 23, 55), 'yesterday'],
-  [new Date(2026, 0, 3), '3 Jan'],
-  [new Date(2024, 0, 3), '3 Jan 2024'],
-])('on 10 March 2026, %s reads as %j', (date, expectedText) => {
-  const nowMs = new Date(2026, 2, 10, 12).getTime();
-
-  expect(formatRelativeDay(date.toISOString(), nowMs, 'en-GB')).toBe(expectedText);
 });

@@ -4,6 +4,6 @@ test.each([
   [['A'], '“A”'],
   [['A', 'B', 'C'], '“A”, “B” and “C”'],
   [['A', 'B', 'C', 'D', 'E'], '“A”, “B”, “C” and 2 more'],
-])('spells %j as %s', (names, expectedText) => {
+])('formats %j as %s', (names, expectedText) => {
   expect(formatNames(names)).toBe(expectedText);
 });

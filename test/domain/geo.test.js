@@ -30,7 +30,7 @@ test.each([
   ['de-DE', false, 1.24, '1,2 km'],
   ['en-US', true, 16.1, '10 mi'],
   ['en-GB', false, 0.02, '< 0.1 km'],
-])('%s with usesMiles %p spells %p km as %p', (languageTag, usesMiles, distanceKm, expected) => {
+])('%s with usesMiles %p formats %p km as %p', (languageTag, usesMiles, distanceKm, expected) => {
   expect(createDistanceFormatter({ languageTag, usesMiles })(distanceKm)).toBe(expected);
 });
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { formatCalendarDate } from '../../domain/fieldFormatting';
+import { formatCalendarDate } from '../../domain/dateFormatting';
 import { useServices } from '../../store/AppContext';
 import { IconButton } from '../primitives/IconButton';
 import { SelectField } from './SelectField';

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../design/spacing';
+import { formatCount } from '../../domain/counts';
 import { LIMITS } from '../../domain/limits';
-import { STAR_VALUES, describeRating } from '../places/ratings';
+import { STAR_VALUES, describeRating } from '../../domain/ratings';
 import { Star } from '../places/Star';
 import { ChoiceTouchable } from '../primitives/ChoiceTouchable';
 import { Text } from '../primitives/Text';
@@ -37,7 +38,7 @@ export function StarRatingInput({
         {STAR_VALUES.map((starValue) => (
           <ChoiceTouchable
             key={starValue}
-            label={starValue === 1 ? '1 star' : `${starValue} stars`}
+            label={formatCount(starValue, 'star')}
             importantForAccessibility="no"
             isSelected={starValue === value}
             onPress={() => onChange(starValue === value ? 0 : starValue)}

@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../design/spacing';
 import { BaseTextInput } from './BaseTextInput';
 import { FieldFrame } from './FieldFrame';
-
-const COUNTER_THRESHOLD = 0.8;
+import { formatLengthCounter } from './formatLengthCounter';
 
 /**
  * An underlined text input. `error` is a message. `limit` shows a counter near the limit and leaves
@@ -25,8 +24,7 @@ export function TextField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
-  const length = value?.length ?? 0;
-  const counterText = limit && length >= limit * COUNTER_THRESHOLD ? `${length}/${limit}` : null;
+  const counterText = formatLengthCounter(value ?? '', limit);
 
   function handleFocus(event) {
     setIsFocused(true);

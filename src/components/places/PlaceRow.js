@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
+import { describeRating } from '../../domain/ratings';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { HighlightedText } from './HighlightedText';
-import { describeRating } from './ratings';
 import { StarRating } from './StarRating';
 import { Thumbnail } from './Thumbnail';
 

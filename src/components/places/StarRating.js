@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../design/spacing';
+import { STAR_VALUES, describeRating } from '../../domain/ratings';
 import { Text } from '../primitives/Text';
-import { STAR_VALUES, describeRating } from './ratings';
 import { Star } from './Star';
 
 const STAR_SIZES = { small: 13, large: 22 };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { formatCount } from '../../domain/counts';
+import { LIMITS } from '../../domain/limits';
 import { useUndoableAction } from '../../hooks/useUndoableAction';
 import { useApp, useCollection } from '../../store/AppContext';
 import { undoMoves } from '../../store/moveActions';
@@ -62,7 +63,9 @@ export function DeleteThemeSheet({ theme, onClose, onDeleted }) {
       isOpen={Boolean(theme)}
       title={`Delete “${theme?.name}”?`}
       message={
-        placeCount > 0 ? `It holds ${places}.` : 'You can restore it from Settings for 30 days.'
+        placeCount > 0
+          ? `It holds ${places}.`
+          : `You can restore it from Settings for ${LIMITS.retentionDays} days.`
       }
       confirmLabel={describeResult(placeCount, targetTheme)}
       isLoading={isDeleting}
@@ -79,7 +82,7 @@ export function DeleteThemeSheet({ theme, onClose, onDeleted }) {
           />
           <RadioRow
             label={`Delete the ${placeCount === 1 ? 'place' : places} too`}
-            caption="They stay in Recently deleted for 30 days."
+            caption={`They stay in Recently deleted for ${LIMITS.retentionDays} days.`}
             isDestructive
             isSelected={!targetTheme}
             hasDivider={false}

@@ -1,4 +1,5 @@
 import { formatCount } from '../../domain/counts';
+import { formatList } from '../../domain/formatNames';
 import { Banner } from '../feedback/Banner';
 
 const MAX_LISTED_LABEL_COUNT = 4;
@@ -8,7 +9,7 @@ function formatLabels(labels) {
   if (labels.length > items.length) {
     items.push(formatCount(labels.length - items.length, 'more value'));
   }
-  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items[0];
+  return formatList(items);
 }
 
 /** Names the values that the chosen theme has no field for. Renders nothing if there are none. */

@@ -1,3 +1,4 @@
+import { formatInteger } from '../counts';
 import { LIMITS } from '../limits';
 
 export const COLLECTION_ERROR_MESSAGES = {
@@ -8,7 +9,7 @@ export const COLLECTION_ERROR_MESSAGES = {
   'storage/value-too-large':
     'Couldn’t save, because the collection has grown too large. Shorten some notes, then try again.',
   'collection/invalid-record': ({ reason }) => reason,
-  'collection/place-limit': `Your collection can hold up to ${LIMITS.placeCount.toLocaleString('en')} places.`,
+  'collection/place-limit': `Your collection can hold up to ${formatInteger(LIMITS.placeCount)} places.`,
   'collection/theme-limit': `Your collection can hold up to ${LIMITS.themeCount} themes.`,
   'collection/theme-missing': 'That theme has been deleted. Choose another one.',
   'collection/place-missing': 'This place is no longer in your collection.',

@@ -1,3 +1,4 @@
+import { formatInteger } from '../counts';
 import { IMPORT_LIMITS } from '../importRules';
 import { BYTES_PER_MEGABYTE, LIMITS } from '../limits';
 
@@ -67,7 +68,7 @@ const NOTICE_MESSAGES = {
   'import/title-row': 'Text above the column names is left out.',
   'import/long-text':
     'Very long names and addresses are shortened. The full text goes to the notes.',
-  'import/long-notes': `Notes are cut off after ${LIMITS.notesLength.toLocaleString('en')} characters.`,
+  'import/long-notes': `Notes are cut off after ${formatInteger(LIMITS.notesLength)} characters.`,
   'import/unfit-value': 'Values that don’t fit their field go to the notes.',
   'import/long-label': 'Columns with very long names go to the notes.',
   'import/field-limit': `A theme can have ${LIMITS.fieldsPerTheme} fields. Further columns go to the notes.`,

@@ -8,7 +8,7 @@ const INLINE_MARKUP =
 
 export const WEB_LINK = /^https?:\/\/\S+$/i;
 
-/** Spells a Markdown link. Parentheses in `url` would end it early. */
+/** Formats a Markdown link. Parentheses in `url` would end it early. */
 export function formatLink(text, url) {
   return `[${text}](${url.replaceAll('(', '%28').replaceAll(')', '%29')})`;
 }

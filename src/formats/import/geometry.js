@@ -2,7 +2,7 @@ import { parseAngle } from '../../domain/coordinateText';
 import { setPosition } from './candidate';
 import { parseSmallNumber } from './numbers';
 
-/** Reads a latitude or longitude in any usual spelling. Returns NaN for anything else. */
+/** Reads a latitude or longitude in any usual notation. Returns NaN for anything else. */
 export function readAngle(value) {
   if (typeof value === 'number') return value;
   if (typeof value !== 'string') return NaN;

@@ -1,4 +1,4 @@
-import { escapeHtml } from './renderMarkdown';
+import { escape as escapeHtml } from 'html-escaper';
 
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; font-src data:; img-src data:";

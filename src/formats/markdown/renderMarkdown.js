@@ -1,9 +1,8 @@
+import { escape as escapeHtml } from 'html-escaper';
 import MarkdownIt from 'markdown-it';
 
 // `breaks` keeps single line breaks, which is how people write notes on a phone.
 const parser = new MarkdownIt({ html: false, linkify: true, breaks: true });
-
-export const { escapeHtml } = parser.utils;
 
 parser.validateLink = (url) => /^https?:\/\//i.test(url);
 

@@ -1,8 +1,10 @@
+import { escape as escapeHtml } from 'html-escaper';
+
 import { formatFieldValue } from '../../domain/fieldFormatting';
 import { formatCoordinates, hasLocation } from '../../domain/geo';
-import { LIMITS } from '../../domain/limits';
+import { STAR_VALUES, describeRating } from '../../domain/ratings';
 import { createHtmlDocument } from '../markdown/createHtmlDocument';
-import { escapeHtml, renderMarkdown } from '../markdown/renderMarkdown';
+import { renderMarkdown } from '../markdown/renderMarkdown';
 import { createPageCss } from './createPageCss';
 
 /** In points. */
@@ -12,12 +14,11 @@ const LONG_NAME_LENGTH = 50;
 const STAR_PATH = 'M12 2l2.9 6.6 7.1.7-5.4 4.8 1.6 7L12 17.4l-6.2 3.7 1.6-7L2 9.3l7.1-.7z';
 
 function renderRating(rating) {
-  const stars = Array.from({ length: LIMITS.maxRating }, (_, index) => {
-    const className = index < rating ? 'filled' : 'empty';
+  const stars = STAR_VALUES.map((starValue) => {
+    const className = starValue <= rating ? 'filled' : 'empty';
     return `<svg class="${className}" viewBox="0 0 24 24"><path d="${STAR_PATH}"/></svg>`;
   });
-  const text = rating > 0 ? `${rating} of ${LIMITS.maxRating} stars` : 'Unrated';
-  return `<p class="rating">${stars.join('')}<span class="label">${text}</span></p>`;
+  return `<p class="rating">${stars.join('')}<span class="label">${describeRating(rating)}</span></p>`;
 }
 
 function renderHeader(place, theme) {

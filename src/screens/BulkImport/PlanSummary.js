@@ -5,7 +5,7 @@ import { Divider } from '../../components/primitives/Divider';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { LAYOUT, SPACING } from '../../design/spacing';
-import { formatCount } from '../../domain/counts';
+import { formatCount, formatInteger } from '../../domain/counts';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { countPlannedPlaces } from '../../store/importActions';
 
@@ -46,7 +46,7 @@ export function PlanSummary({ plan, themes, fileText }) {
         {figures.map(({ label, count }) => (
           <View key={label} accessible aria-label={`${label}: ${count}`} style={styles.figure}>
             <Text variant="heading" color={count > 0 ? 'text' : 'textMuted'}>
-              {count.toLocaleString('en')}
+              {formatInteger(count)}
             </Text>
             <Text variant="caption" color="textMuted">
               {label}

@@ -1,5 +1,5 @@
 import { ErrorState } from '../../components/feedback/ErrorState';
-import { formatCount } from '../../domain/counts';
+import { formatCount, formatInteger } from '../../domain/counts';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { countPlannedPlaces } from '../../store/importActions';
 import { BusyState } from '../../components/feedback/BusyState';
@@ -8,7 +8,7 @@ import { ImportResult } from './ImportResult';
 /** Shows an import that has been started. `run` is from `useImportRun`. */
 export function RunState({ run, onRetry, onCancel, onUndo, onClose }) {
   const { status, themes, addedCount, pinnedCount, progress, error } = run;
-  const countText = `${addedCount.toLocaleString('en')} of ${formatCount(countPlannedPlaces(themes), 'place')}`;
+  const countText = `${formatInteger(addedCount)} of ${formatCount(countPlannedPlaces(themes), 'place')}`;
 
   switch (status) {
     case 'storing':

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeRating } from '../../components/places/ratings';
 import { StarRating } from '../../components/places/StarRating';
 import { Thumbnail } from '../../components/places/Thumbnail';
 import { ColorDot } from '../../components/primitives/ColorDot';
@@ -8,6 +7,7 @@ import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { SPACING } from '../../design/spacing';
+import { describeRating } from '../../domain/ratings';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDistanceText } from '../../hooks/useDistanceText';
 import { useIsLargeText } from '../../hooks/useIsLargeText';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Chip } from '../../components/primitives/Chip';
 import { ChipRow } from '../../components/primitives/ChipRow';
 import { LAYOUT } from '../../design/spacing';
-import { formatCount } from '../../domain/counts';
+import { formatCount, formatInteger } from '../../domain/counts';
 import { hasLocation } from '../../domain/geo';
 import { truncateText } from '../../domain/truncateText';
 
@@ -34,7 +34,7 @@ export function ThemeChipRow({ themes, placesByThemeId, selectedThemeId, onSelec
         return (
           <Chip
             key={id ?? 'all'}
-            label={`${truncateText(name, MAX_NAME_LENGTH)} · ${pinCount.toLocaleString('en')}`}
+            label={`${truncateText(name, MAX_NAME_LENGTH)} · ${formatInteger(pinCount)}`}
             accessibilityLabel={`${name}, ${formatCount(pinCount, 'pinned place')}`}
             dotColor={color}
             isFloating

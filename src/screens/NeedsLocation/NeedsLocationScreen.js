@@ -9,6 +9,7 @@ import { ContentColumn } from '../../components/primitives/ContentColumn';
 import { Screen } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { SPACING } from '../../design/spacing';
+import { formatInteger } from '../../domain/counts';
 import { useIsLowWindow } from '../../hooks/useIsLowWindow';
 import { LocationStep } from './LocationStep';
 import { QueueEndState } from './QueueEndState';
@@ -19,7 +20,7 @@ export function NeedsLocationScreen({ navigation, route }) {
   const { place, totalCount, pendingCount, lastPin } = queue;
   const isLowWindow = useIsLowWindow();
   const handledCount = totalCount - pendingCount;
-  const stepText = `Place ${(handledCount + 1).toLocaleString('en')} of ${totalCount.toLocaleString('en')}`;
+  const stepText = `Place ${formatInteger(handledCount + 1)} of ${formatInteger(totalCount)}`;
   const close = () => navigation.goBack();
 
   const lastPinBanner = lastPin && (

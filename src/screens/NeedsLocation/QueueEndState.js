@@ -1,5 +1,5 @@
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { formatCount } from '../../domain/counts';
+import { formatCount, formatInteger } from '../../domain/counts';
 
 /** `queue` is from `useLocationQueue`, with no place left to show. */
 export function QueueEndState({ queue: { totalCount, locatedCount, reviewSkipped }, onClose }) {
@@ -10,7 +10,7 @@ export function QueueEndState({ queue: { totalCount, locatedCount, reviewSkipped
     return (
       <EmptyState
         icon="location-outline"
-        overline={`${locatedCount.toLocaleString('en')} pinned`}
+        overline={`${formatInteger(locatedCount)} pinned`}
         title={`${formatCount(skippedCount, 'place')} skipped`}
         message="Skipped places stay in your collection. Come back any time, or drop a pin while editing a place."
         action={doneAction}
@@ -21,7 +21,7 @@ export function QueueEndState({ queue: { totalCount, locatedCount, reviewSkipped
   return (
     <EmptyState
       tone="success"
-      overline={locatedCount > 0 ? `${locatedCount.toLocaleString('en')} pinned` : null}
+      overline={locatedCount > 0 ? `${formatInteger(locatedCount)} pinned` : null}
       title="All on the map"
       message="Every place here has a location."
       action={doneAction}

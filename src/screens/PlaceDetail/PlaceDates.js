@@ -1,5 +1,5 @@
 import { Text } from '../../components/primitives/Text';
-import { formatRelativeDay } from '../../domain/fieldFormatting';
+import { formatRelativeDay } from '../../domain/dateFormatting';
 import { IMPORTED_UPDATED_AT } from '../../domain/importRules';
 import { useServices } from '../../store/AppContext';
 

@@ -1,5 +1,5 @@
-import { describeRating } from '../../components/places/ratings';
 import { formatCoordinates, hasLocation } from '../../domain/geo';
+import { describeRating } from '../../domain/ratings';
 import { selectPlaceTheme } from '../../store/selectors';
 
 function describeLocation(place) {

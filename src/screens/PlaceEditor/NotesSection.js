@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BaseTextInput } from '../../components/forms/BaseTextInput';
 import { FieldError } from '../../components/forms/FieldError';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { formatLengthCounter } from '../../components/forms/formatLengthCounter';
 import { NotesView } from '../../components/notes/NotesView';
 import { Section } from '../../components/primitives/Section';
 import { Text } from '../../components/primitives/Text';
@@ -16,7 +17,6 @@ const MODES = [
   { value: 'edit', label: 'Edit' },
   { value: 'preview', label: 'Preview' },
 ];
-const COUNTER_START_LENGTH = LIMITS.notesLength * 0.8;
 
 export function NotesSection() {
   const styles = useStyles(createStyles);
@@ -24,6 +24,7 @@ export function NotesSection() {
   const { ref, value: notes, onChange, onBlur } = field;
   const [mode, setMode] = useState('edit');
   const errorMessage = fieldState.error?.message;
+  const counterText = formatLengthCounter(notes, LIMITS.notesLength);
 
   function renderPreview() {
     if (notes.trim() === '') return <Text color="textMuted">Nothing to preview yet</Text>;
@@ -35,9 +36,9 @@ export function NotesSection() {
       title="Notes"
       titleVariant="subheading"
       trailing={
-        notes.length >= COUNTER_START_LENGTH ? (
+        counterText ? (
           <Text variant="label" color="textMuted">
-            {notes.length}/{LIMITS.notesLength}
+            {counterText}
           </Text>
         ) : null
       }

@@ -4,18 +4,15 @@ import { Card } from '../../components/primitives/Card';
 import { Text } from '../../components/primitives/Text';
 import { SPACING } from '../../design/spacing';
 import { formatCount } from '../../domain/counts';
+import { formatLongDate, formatTimeOfDay } from '../../domain/dateFormatting';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../store/AppContext';
 
 export function BackupCard({ manifest: { createdAt, itemCounts } }) {
   const { languageTag } = useServices().locale;
   const date = new Date(createdAt);
-  const dayText = date.toLocaleDateString(languageTag, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
-  const timeText = date.toLocaleTimeString(languageTag, { hour: 'numeric', minute: '2-digit' });
+  const dayText = formatLongDate(date, languageTag);
+  const timeText = formatTimeOfDay(date, languageTag);
   useAnnouncement(`Backup from ${dayText}`);
 
   return (

@@ -5,7 +5,7 @@ import { Text } from '../../components/primitives/Text';
 import { ThemeIcon } from '../../components/themes/ThemeIcon';
 import { SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
-import { formatCount } from '../../domain/counts';
+import { formatCount, formatInteger } from '../../domain/counts';
 
 export function GroupHeader({ theme, resultCount }) {
   const styles = useStyles(createStyles);
@@ -22,7 +22,7 @@ export function GroupHeader({ theme, resultCount }) {
         {theme.name}
       </Text>
       <Text variant="label" color="textMuted">
-        {resultCount.toLocaleString('en')}
+        {formatInteger(resultCount)}
       </Text>
     </ContentColumn>
   );

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { ListItem } from '../../components/primitives/ListItem';
 import { ExportSheet } from '../../components/transfer/ExportSheet';
+import { formatInteger } from '../../domain/counts';
 import { hasLocation } from '../../domain/geo';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useFocusedCollection } from '../../hooks/useFocusedCollection';
@@ -57,7 +58,7 @@ export function CollectionSections() {
           <ListItem
             title="Needs a location"
             caption="Places that aren’t on the map yet"
-            value={unlocatedCount.toLocaleString('en')}
+            value={formatInteger(unlocatedCount)}
             icon="location-outline"
             onPress={() => navigation.navigate('NeedsLocation', {})}
           />

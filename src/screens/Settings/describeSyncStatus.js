@@ -1,6 +1,6 @@
 import { formatCount } from '../../domain/counts';
+import { formatRelativeDay, formatTimeOfDay } from '../../domain/dateFormatting';
 import { getErrorMessage } from '../../domain/errorMessages';
-import { formatRelativeDay } from '../../domain/fieldFormatting';
 
 const APPEARANCE_BY_STATUS = {
   synced: { title: 'Synced', icon: 'cloud-done-outline', color: 'success', fill: 'successSubtle' },
@@ -60,9 +60,6 @@ export function describeSyncStatus(sync) {
 export function describeLastSync(lastSyncedAt, nowMs, languageTag) {
   if (!lastSyncedAt) return 'Not synced yet';
   const day = formatRelativeDay(lastSyncedAt, nowMs, languageTag);
-  const time = new Date(lastSyncedAt).toLocaleTimeString(languageTag, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+  const time = formatTimeOfDay(new Date(lastSyncedAt), languageTag);
   return `Last synced ${day === 'today' ? time : `${day}, ${time}`}`;
 }

@@ -5,6 +5,7 @@ import { ContentColumn } from '../../components/primitives/ContentColumn';
 import { Divider } from '../../components/primitives/Divider';
 import { Text } from '../../components/primitives/Text';
 import { SPACING } from '../../design/spacing';
+import { formatInteger } from '../../domain/counts';
 import { describeFilter } from './describeFilter';
 
 export function FilterBar({ listedCount, placeCount, filter, fields, onPress, ...viewProps }) {
@@ -15,7 +16,7 @@ export function FilterBar({ listedCount, placeCount, filter, fields, onPress, ..
       <ContentColumn>
         <View style={styles.row}>
           <Text variant="label" color="textMuted" aria-live="polite" style={styles.count}>
-            {listedCount.toLocaleString('en')} of {placeCount.toLocaleString('en')}
+            {formatInteger(listedCount)} of {formatInteger(placeCount)}
           </Text>
           <View style={styles.chip}>
             <Chip

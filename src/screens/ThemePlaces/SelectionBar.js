@@ -10,7 +10,8 @@ import { Text } from '../../components/primitives/Text';
 import { ThemePickerSheet } from '../../components/themes/ThemePickerSheet';
 import { SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
-import { formatCount } from '../../domain/counts';
+import { formatCount, formatInteger } from '../../domain/counts';
+import { LIMITS } from '../../domain/limits';
 import { useDeletePlaces } from '../../hooks/useDeletePlaces';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useUndoableAction } from '../../hooks/useUndoableAction';
@@ -51,7 +52,7 @@ export function SelectionBar({ themeId, selection }) {
       <ContentColumn style={styles.row}>
         <IconButton icon="close" label="Stop selecting" onPress={stopSelecting} />
         <Text variant="subheading" aria-live="polite" style={styles.filler}>
-          {placeIds.length.toLocaleString('en')} selected
+          {formatInteger(placeIds.length)} selected
         </Text>
         <Button
           label={isAllSelected ? 'Select none' : 'Select all'}
@@ -91,7 +92,7 @@ export function SelectionBar({ themeId, selection }) {
       <ConfirmDialog
         isOpen={openSheet === 'delete'}
         title={`Delete ${places}?`}
-        message="Deleted places stay in Recently deleted for 30 days."
+        message={`Deleted places stay in Recently deleted for ${LIMITS.retentionDays} days.`}
         confirmLabel={`Delete ${places}`}
         onConfirm={() => runTask('delete', deleteSelection)}
         onCancel={closeSheet}
