@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useToast } from '../../src/components/feedback/ToastContext';
 import { BottomSheet } from '../../src/components/overlays/BottomSheet';
 import { ListItem } from '../../src/components/primitives/ListItem';
 import { Touchable } from '../../src/components/primitives/Touchable';
 import { useStyles } from '../../src/design/useStyles';
+import { useExclusiveTask } from '../../src/hooks/useExclusiveTask';
 import { useApp } from '../../src/store/AppContext';
 import { COLLECTION_LOADERS } from '../samples/collectionLoaders';
 import { CloudSettings } from './CloudSettings';
@@ -19,21 +19,13 @@ const COLLECTIONS = [
 /** A handle on the left edge of the screen, and the sheet that it opens. */
 export function DevMenu() {
   const app = useApp();
-  const toast = useToast();
   const styles = useStyles(createStyles);
   const [isOpen, setIsOpen] = useState(false);
-  const [loadingName, setLoadingName] = useState(null);
+  const { runningTaskName, runTask } = useExclusiveTask();
 
   async function addCollection(name) {
-    setLoadingName(name);
-    try {
-      await COLLECTION_LOADERS[name](app);
-      setIsOpen(false);
-    } catch (error) {
-      toast.showError(error);
-    } finally {
-      setLoadingName(null);
-    }
+    await COLLECTION_LOADERS[name](app);
+    setIsOpen(false);
   }
 
   return (
@@ -48,9 +40,9 @@ export function DevMenu() {
             title={title}
             icon={icon}
             trailingIcon={null}
-            isLoading={name === loadingName}
-            disabled={loadingName !== null}
-            onPress={() => addCollection(name)}
+            isLoading={name === runningTaskName}
+            disabled={runningTaskName !== null}
+            onPress={() => runTask(name, () => addCollection(name))}
           />
         ))}
         <CloudSettings />

@@ -65,6 +65,10 @@ export function readFieldValues(fieldValues, fields) {
   return fields.map((field) => ({ ...field, value: readFieldValue(fieldValues, field) }));
 }
 
+export function readNonBlankValues(fieldValues, fields) {
+  return readFieldValues(fieldValues, fields).filter(({ value }) => value !== null);
+}
+
 /** Formats a value for the notes and for files, independent of the locale. */
 export function formatPlainValue(value) {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';

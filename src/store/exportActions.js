@@ -1,5 +1,5 @@
 import { AppError } from '../domain/AppError';
-import { readFieldValues } from '../domain/fieldValues';
+import { readNonBlankValues } from '../domain/fieldValues';
 import { hasLocation } from '../domain/geo';
 import { createTaskScheduler } from '../domain/taskScheduler';
 import { EXPORT_FORMATS } from '../formats/export/exportFormats';
@@ -14,8 +14,8 @@ async function collectGroups(collection, themes, { requiresLocation }, scheduler
     const places = [];
     await scheduler.forEach(selectThemePlaces(collection, id), (place) => {
       if (requiresLocation && !hasLocation(place)) return;
-      const values = readFieldValues(place.fieldValues, selectFields(collection, place.themeId));
-      places.push({ ...place, values: values.filter(({ value }) => value !== null) });
+      const values = readNonBlankValues(place.fieldValues, selectFields(collection, place.themeId));
+      places.push({ ...place, values });
     });
     places.sort((first, second) => (first.createdAt < second.createdAt ? -1 : 1));
     if (places.length > 0) groups.push({ name, places });

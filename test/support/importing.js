@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getErrorMessage } from '../../src/domain/errorMessages';
-import { readFieldValues } from '../../src/domain/fieldValues';
+import { readNonBlankValues } from '../../src/domain/fieldValues';
 import { planImport, storeImport, undoImport } from '../../src/store/importActions';
 import { addPins } from '../../src/store/pinActions';
 import { createTestApp, getCollection } from './factories';
@@ -52,9 +52,7 @@ export function listPlaces(app) {
   return places
     .map((place) => {
       const { name: themeName, fields } = themeById.get(place.themeId);
-      const values = readFieldValues(place.fieldValues, fields).filter(
-        ({ value }) => value !== null,
-      );
+      const values = readNonBlankValues(place.fieldValues, fields);
       const valueByLabel = Object.fromEntries(values.map(({ label, value }) => [label, value]));
       return { ...place, themeName, values: valueByLabel };
     })

@@ -6,6 +6,7 @@ import { useStyles } from '../../design/useStyles';
 import { describeRating } from '../../domain/ratings';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon } from '../primitives/Icon';
+import { SelectionMark } from '../primitives/SelectionMark';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { HighlightedText } from './HighlightedText';
@@ -16,11 +17,9 @@ function PlaceRowView({
   place,
   theme,
   distanceText,
-  caption = place.address,
   nameSegments = [{ text: place.name, isMatch: false }],
   excerpt,
   isSelected,
-  trailing,
   onPress,
   onLongPress,
   style,
@@ -34,7 +33,9 @@ function PlaceRowView({
       <Touchable
         role={isSelectable ? 'checkbox' : 'button'}
         label={[place.name, describeRating(place.rating), distanceText].filter(Boolean).join(', ')}
-        accessibilityHint={excerpt ? excerpt.segments.map(({ text }) => text).join('') : caption}
+        accessibilityHint={
+          excerpt ? excerpt.segments.map(({ text }) => text).join('') : place.address
+        }
         aria-checked={isSelected}
         onPress={() => onPress(place)}
         onLongPress={onLongPress && (() => onLongPress(place))}
@@ -60,29 +61,25 @@ function PlaceRowView({
               numberOfLines={lineCount}
             />
           ) : null}
-          {!excerpt && caption ? (
+          {!excerpt && place.address ? (
             <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
-              {caption}
+              {place.address}
             </Text>
           ) : null}
         </View>
-        {trailing ? null : <Icon {...getTrailingIconProps(isSelected)} />}
+        {isSelectable ? (
+          <SelectionMark isSelected={isSelected} />
+        ) : (
+          <Icon name="chevron-forward" size={16} color="textMuted" />
+        )}
       </Touchable>
-      {trailing}
     </View>
   );
 }
 
-function getTrailingIconProps(isSelected) {
-  if (isSelected === undefined) return { name: 'chevron-forward', size: 16, color: 'textMuted' };
-  if (isSelected) return { name: 'checkmark-circle', size: 24, color: 'accentIcon' };
-  return { name: 'ellipse-outline', size: 24, color: 'borderStrong' };
-}
-
 /**
- * `nameSegments` and `excerpt` come from `describeMatch`. The excerpt replaces `caption`, which
- * defaults to the address. With `isSelected` (true or false) the row is a checkbox. The callbacks
- * receive `place`.
+ * `nameSegments` and `excerpt` come from `describeMatch`. The excerpt replaces the address. With
+ * `isSelected` (true or false) the row is a checkbox. The callbacks receive `place`.
  */
 export const PlaceRow = memo(PlaceRowView);
 

@@ -13,9 +13,12 @@ export function formatLink(text, url) {
   return `[${text}](${url.replaceAll('(', '%28').replaceAll(')', '%29')})`;
 }
 
-/** Remote pictures are never fetched, so they become links. */
-export function formatPhotoLinks(urls) {
-  return urls.map((url, index) => formatLink(`Photo ${index + 1}`, url)).join(', ');
+/** Remote pictures are never fetched, so they become links in the notes of `candidate`. */
+export function addPhotoLinks(candidate, urls) {
+  const links = urls
+    .filter((url) => WEB_LINK.test(url))
+    .map((url, index) => formatLink(`Photo ${index + 1}`, url));
+  if (links.length > 0) candidate.noteValues.push({ label: 'Photos', value: links.join(', ') });
 }
 
 function translateImage({ node }) {

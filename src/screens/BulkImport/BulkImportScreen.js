@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { ErrorState } from '../../components/feedback/ErrorState';
 import { useToast } from '../../components/feedback/ToastContext';
@@ -7,21 +7,26 @@ import { NavigationBar } from '../../components/navigation/NavigationBar';
 import { Screen } from '../../components/primitives/Screen';
 import { formatCount } from '../../domain/counts';
 import { BusyState } from '../../components/feedback/BusyState';
+import { useCancellableTask } from '../../hooks/useCancellableTask';
+import { useApp } from '../../store/AppContext';
+import { planImport } from '../../store/importActions';
 import { PlanPreview } from './PlanPreview';
 import { RunState } from './RunState';
-import { useImportPlan } from './useImportPlan';
 import { useImportRun } from './useImportRun';
 
 export function BulkImportScreen({ navigation, route }) {
   const { files } = route.params;
+  const app = useApp();
   const toast = useToast();
-  const { plan, error } = useImportPlan(files);
-  const { run, start, cancel, undo } = useImportRun(plan?.pins);
+  const { result: plan, error } = useCancellableTask(
+    useCallback(({ signal }) => planImport(app, files, { signal }), [app, files]),
+  );
+  const { run, startRun, cancelRun, undoRun } = useImportRun(plan?.pins);
   const fileText = files.length === 1 ? files[0].name : formatCount(files.length, 'file');
   const close = () => navigation.goBack();
 
   // Leaving halfway would keep an arbitrary part of the places, so it cancels the import instead.
-  usePreventRemove(run.status === 'storing' || run.status === 'undoing', cancel);
+  usePreventRemove(run.status === 'storing' || run.status === 'undoing', cancelRun);
 
   useEffect(() => {
     if (run.status !== 'undone') return;
@@ -44,9 +49,17 @@ export function BulkImportScreen({ navigation, route }) {
     }
     if (!plan) return <BusyState title="Reading your places" message={fileText} onCancel={close} />;
     if (run.status === 'idle') {
-      return <PlanPreview plan={plan} fileText={fileText} onImport={start} onClose={close} />;
+      return <PlanPreview plan={plan} fileText={fileText} onImport={startRun} onClose={close} />;
     }
-    return <RunState run={run} onRetry={start} onCancel={cancel} onUndo={undo} onClose={close} />;
+    return (
+      <RunState
+        run={run}
+        onRetry={startRun}
+        onCancel={cancelRun}
+        onUndo={undoRun}
+        onClose={close}
+      />
+    );
   }
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/primitives/Icon';
+import { SelectionMark } from '../../components/primitives/SelectionMark';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { ThemeIcon } from '../../components/themes/ThemeIcon';
@@ -38,11 +38,7 @@ export function PlannedThemeRow({ theme, isSelected, hasDivider, onToggle }) {
           </Text>
         ) : null}
       </View>
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? 'accentIcon' : 'borderStrong'}
-      />
+      <SelectionMark isSelected={isSelected} />
     </Touchable>
   );
 }

@@ -16,7 +16,7 @@ export function useImportRun(pins) {
   const controllerRef = useRef(null);
   const updateRun = (changes) => setRun((previousRun) => ({ ...previousRun, ...changes }));
 
-  async function undo(themes) {
+  async function revertImport(themes) {
     updateRun({ status: 'undoing' });
     try {
       await undoPins(app, pinnedPlacesRef.current);
@@ -32,7 +32,7 @@ export function useImportRun(pins) {
     updateRun({ addedCount: addedPlaceIdsRef.current.length, progress });
   }
 
-  async function start(themes) {
+  async function startRun(themes) {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -43,7 +43,7 @@ export function useImportRun(pins) {
       updateRun({ status: 'stored', pinnedCount: pinnedPlacesRef.current.length });
       app.services.haptics.playSuccess();
     } catch (error) {
-      if (signal.aborted) await undo(themes);
+      if (signal.aborted) await revertImport(themes);
       else updateRun({ status: 'storeFailed', error });
     } finally {
       controllerRef.current = null;
@@ -52,8 +52,8 @@ export function useImportRun(pins) {
 
   return {
     run,
-    start,
-    cancel: () => controllerRef.current?.abort(),
-    undo: () => undo(run.themes),
+    startRun,
+    cancelRun: () => controllerRef.current?.abort(),
+    undoRun: () => revertImport(run.themes),
   };
 }

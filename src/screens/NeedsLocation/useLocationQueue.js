@@ -1,25 +1,20 @@
 import { useState } from 'react';
 
 import { hasLocation } from '../../domain/geo';
+import { createPlaceSorter } from '../../domain/placeSorting';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useApp, useCollection } from '../../store/AppContext';
 import { addPins, undoPins } from '../../store/pinActions';
 import { selectListedThemes, selectThemePlaces } from '../../store/selectors';
 
-function compareNewestFirst(first, second) {
-  if (first.createdAt !== second.createdAt) return first.createdAt > second.createdAt ? -1 : 1;
-  return first.name < second.name ? -1 : 1;
-}
-
 /** Theme by theme and newest first, since consecutive places are then often near each other. */
 function listUnlocatedPlaceIds(collection, themeId) {
   const themeIds = themeId ? [themeId] : selectListedThemes(collection).map(({ id }) => id);
-  return themeIds.flatMap((id) =>
-    selectThemePlaces(collection, id)
-      .filter((place) => !hasLocation(place))
-      .sort(compareNewestFirst)
-      .map((place) => place.id),
-  );
+  return themeIds.flatMap((id) => {
+    const sortNewestFirst = createPlaceSorter('newest', {});
+    const places = selectThemePlaces(collection, id).filter((place) => !hasLocation(place));
+    return sortNewestFirst(places).map((place) => place.id);
+  });
 }
 
 /**

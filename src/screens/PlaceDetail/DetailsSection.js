@@ -5,7 +5,7 @@ import { Section } from '../../components/primitives/Section';
 import { SPACING } from '../../design/spacing';
 import { formatFieldValue } from '../../domain/fieldFormatting';
 import { FIELD_TYPE_OPTIONS } from '../../domain/fieldTypes';
-import { readFieldValues } from '../../domain/fieldValues';
+import { readNonBlankValues } from '../../domain/fieldValues';
 import { useCollection, useServices } from '../../store/AppContext';
 import { selectFields } from '../../store/selectors';
 
@@ -13,9 +13,7 @@ export function DetailsSection({ place }) {
   const { links, locale } = useServices();
   const toast = useToast();
   const themeFields = useCollection((collection) => selectFields(collection, place.themeId));
-  const fields = readFieldValues(place.fieldValues, themeFields).filter(
-    ({ value }) => value !== null,
-  );
+  const fields = readNonBlankValues(place.fieldValues, themeFields);
 
   function getLinkProps(url) {
     return {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/primitives/Icon';
+import { SelectionMark } from '../../components/primitives/SelectionMark';
 import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { RADII, SPACING } from '../../design/spacing';
@@ -24,11 +24,7 @@ export function VersionChoice({ title, text, isSelected, onPress }) {
         </Text>
         <Text color={isSelected ? 'text' : 'textSecondary'}>{text}</Text>
       </View>
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={22}
-        color={isSelected ? 'accentIcon' : 'borderStrong'}
-      />
+      <SelectionMark isSelected={isSelected} size={22} />
     </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import { unescape as unescapeHtml } from 'html-escaper';
 import { AppError } from '../../../domain/AppError';
 import { EXPORT_LABELS } from '../../export/exportLabels';
 import { createCandidate, moveToNotes, readText } from '../candidate';
-import { WEB_LINK, formatPhotoLinks } from '../descriptions';
+import { WEB_LINK, addPhotoLinks } from '../descriptions';
 import { applyGeometry } from '../geometry';
 import { createKeyedTable } from '../table/createKeyedTable';
 import { applySavedAt, readTable } from '../table/readTable';
@@ -49,12 +49,8 @@ function listEntries(placemark, candidate) {
   const isOwnExport = dataEntries.some(([label]) => label === EXPORT_LABELS.exportedId);
 
   const photoLinks = dataEntries.find(([label]) => label === PHOTO_LINKS_LABEL)?.[1] ?? '';
-  const photoUrls = photoLinks
-    .split(/\s+/)
-    .filter((url) => WEB_LINK.test(url) && !description.includes(url));
-  if (photoUrls.length > 0) {
-    candidate.noteValues.push({ label: 'Photos', value: formatPhotoLinks(photoUrls) });
-  }
+  const photoUrls = photoLinks.split(/\s+/).filter((url) => !description.includes(url));
+  addPhotoLinks(candidate, photoUrls);
 
   return [
     ['Name', getChildText(placemark, 'name')],

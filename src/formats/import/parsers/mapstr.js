@@ -1,5 +1,5 @@
 import { createCandidate, readText } from '../candidate';
-import { WEB_LINK, formatPhotoLinks } from '../descriptions';
+import { addPhotoLinks } from '../descriptions';
 import { applyGeometry } from '../geometry';
 import { getLabelKey } from '../table/columns';
 import { applyRating, applySavedAt } from '../table/readTable';
@@ -62,10 +62,7 @@ export function parseMapstrCsv(labels, records, context) {
     const candidate = createMapstrCandidate('mapstrCsv', texts, tags.split('#'));
     applySavedAt(candidate, date, 'monthFirst');
     applyRating(candidate, rating);
-    const photoUrls = photos.split(/\s*,\s*/).filter((url) => WEB_LINK.test(url));
-    if (photoUrls.length > 0) {
-      candidate.noteValues.push({ label: 'Photos', value: formatPhotoLinks(photoUrls) });
-    }
+    addPhotoLinks(candidate, photos.split(/\s*,\s*/));
     context.addCandidate(candidate, itemName);
   });
 }
