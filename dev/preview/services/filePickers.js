@@ -19,21 +19,20 @@ function openFileChooser({ accept = '', multiple = false } = {}) {
 
 export const documents = { pickFiles: openFileChooser };
 
+async function choosePhoto() {
+  const [file] = await openFileChooser({ accept: 'image/*' });
+  return file?.uri ?? null;
+}
+
 export function createPhotoPicker(conditions) {
-  async function pickImage(conditionName, errorCode) {
-    if (conditions[conditionName]) {
-      throw new AppError(errorCode, `Simulated denial: ${conditionName}=true`);
+  async function takePhoto() {
+    if (conditions.cameraDenied) {
+      throw new AppError('device/camera-denied', 'Simulated denial: cameraDenied=true');
     }
-    const [file] = await openFileChooser({ accept: 'image/*' });
-    return file?.uri ?? null;
+    return choosePhoto();
   }
 
-  return {
-    canTakePhoto: () => true,
-    takePhoto: () => pickImage('cameraDenied', 'device/camera-denied'),
-    choosePhoto: () => pickImage('libraryDenied', 'device/library-denied'),
-    getPendingPhoto: async () => null,
-  };
+  return { canTakePhoto: () => true, takePhoto, choosePhoto, getPendingPhoto: async () => null };
 }
 
 /** Dropping a file on the window stands in for opening it from another app. */

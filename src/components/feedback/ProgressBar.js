@@ -8,7 +8,7 @@ import { useStyles } from '../../design/useStyles';
 const FILL_TRANSITION = createTransition('width', DURATIONS_MS.slide);
 
 /** `progress` is from 0 to 1. `label` is for screen readers. */
-export function ProgressBar({ label, progress, style }) {
+export function ProgressBar({ label, progress }) {
   const styles = useStyles(createStyles);
   const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
 
@@ -20,7 +20,7 @@ export function ProgressBar({ label, progress, style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <Animated.View style={[styles.fill, { width: `${percent}%` }, FILL_TRANSITION]} />
     </View>

@@ -7,7 +7,7 @@ import { IconButton } from '../primitives/IconButton';
 import { SelectField } from './SelectField';
 
 /** `value` is a calendar date, 'YYYY-MM-DD', or null. `onChange` receives the same. */
-export function DateField({ label, isUserLabel, value, error, onChange, style }) {
+export function DateField({ label, isUserLabel, value, error, onChange }) {
   const { views, locale } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -22,7 +22,7 @@ export function DateField({ label, isUserLabel, value, error, onChange, style })
   }
 
   return (
-    <View style={style}>
+    <View>
       <SelectField
         label={label}
         isUserLabel={isUserLabel}

@@ -2,16 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../design/spacing';
 import { useStyles } from '../../design/useStyles';
-import { Text } from '../primitives/Text';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 
-/** The label, underline, and error or hint around the control of a form field. */
+/** The label, underline and error around the control of a form field. */
 export function FieldFrame({
   label,
   isUserLabel,
   counterText,
-  hint,
   error,
   isFocused = false,
   style,
@@ -28,11 +26,6 @@ export function FieldFrame({
         </View>
       </View>
       <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="caption" color="textMuted">
-          {hint}
-        </Text>
-      ) : null}
     </View>
   );
 }

@@ -2,13 +2,13 @@ import { useController } from 'react-hook-form';
 
 import { TextField } from './TextField';
 
-/** Binds a text input, a TextField by default, to the value `name` of the enclosing form. */
-export function FormField({ name, component: Input = TextField, ...inputProps }) {
+/** Binds a TextField to the value `name` of the enclosing form. */
+export function FormField({ name, ...inputProps }) {
   const { field, fieldState } = useController({ name });
   const { ref, value, onChange, onBlur } = field;
 
   return (
-    <Input
+    <TextField
       ref={ref}
       value={value}
       error={fieldState.error?.message}

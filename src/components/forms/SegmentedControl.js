@@ -11,7 +11,7 @@ import { Touchable } from '../primitives/Touchable';
 const INDICATOR_TRANSITION = createTransition('left', DURATIONS_MS.slide);
 
 /** `options` is a list of {value, label}. Each segment has the role 'tab'. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
   const isMotionReduced = useReducedMotion();
@@ -29,7 +29,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
   }
 
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View role="tablist" aria-label={label} style={styles.track}>
       <Animated.View
         style={[styles.indicatorCell, indicatorPosition, !isMotionReduced && INDICATOR_TRANSITION]}
       >

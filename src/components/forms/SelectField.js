@@ -18,16 +18,9 @@ export function SelectField({
   error,
   isOpen = false,
   onPress,
-  style,
 }) {
   return (
-    <FieldFrame
-      label={label}
-      isUserLabel={isUserLabel}
-      error={error}
-      isFocused={isOpen}
-      style={style}
-    >
+    <FieldFrame label={label} isUserLabel={isUserLabel} error={error} isFocused={isOpen}>
       <Touchable
         label={`${label}, ${valueText ?? placeholder}`}
         aria-expanded={isOpen}

@@ -16,7 +16,6 @@ export function StarRatingInput({
   value,
   valueText = value > 0 ? `${value} of ${LIMITS.maxRating}` : 'Unrated',
   onChange,
-  style,
 }) {
   function handleAccessibilityAction({ nativeEvent }) {
     const nextValue = value + (nativeEvent.actionName === 'increment' ? 1 : -1);
@@ -32,7 +31,7 @@ export function StarRatingInput({
       aria-valuetext={describeRating(value)}
       accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       <View style={styles.stars}>
         {STAR_VALUES.map((starValue) => (

@@ -13,7 +13,7 @@ const TRACK_TRANSITION = createTransition('backgroundColor', DURATIONS_MS.slide)
 const THUMB_TRANSITION = createTransition('transform', DURATIONS_MS.slide);
 
 /** A labelled switch. The whole row is the target. */
-export function SwitchRow({ label, caption, value, onChange, disabled, style }) {
+export function SwitchRow({ label, value, onChange }) {
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
   const isMotionReduced = useReducedMotion();
@@ -28,13 +28,11 @@ export function SwitchRow({ label, caption, value, onChange, disabled, style }) 
     <Touchable
       role="switch"
       label={label}
-      accessibilityHint={caption}
       aria-checked={isOn}
-      disabled={disabled}
       onPress={toggleValue}
-      style={[styles.row, style]}
+      style={styles.row}
     >
-      <RowText title={label} caption={caption} variant="input" />
+      <RowText title={label} variant="input" />
       <Animated.View style={[styles.track, isOn && styles.trackOn, TRACK_TRANSITION]}>
         <Animated.View
           style={[styles.thumb, isOn && styles.thumbOn, !isMotionReduced && THUMB_TRANSITION]}

@@ -15,21 +15,13 @@ export function TextField({
   isUserLabel,
   value,
   error,
-  hint,
   limit,
-  trailing,
-  onFocus,
   onBlur,
   style,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const counterText = formatLengthCounter(value ?? '', limit);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -41,7 +33,6 @@ export function TextField({
       label={label}
       isUserLabel={isUserLabel}
       counterText={counterText}
-      hint={hint}
       error={error}
       isFocused={isFocused}
       style={style}
@@ -50,12 +41,11 @@ export function TextField({
         label={label}
         accessibilityHint={error}
         value={value ?? ''}
-        onFocus={handleFocus}
+        onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[styles.input, inputProps.multiline && styles.multiline]}
         {...inputProps}
       />
-      {trailing}
     </FieldFrame>
   );
 }

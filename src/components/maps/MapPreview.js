@@ -8,7 +8,7 @@ import { MapFallback } from './MapFallback';
 import { MAP_MARKER_ANCHOR, MapMarker } from './MapMarker';
 
 /** A still map around `position` with one marker. `ref` is the MapView's, for snapshots. */
-export function MapPreview({ ref, position, theme, label = 'Map', style }) {
+export function MapPreview({ ref, position, theme, label = 'Map' }) {
   const { MapView } = useServices().views;
   const { latitude, longitude } = position;
   const markerElement = <MapMarker theme={theme} />;
@@ -23,7 +23,7 @@ export function MapPreview({ ref, position, theme, label = 'Map', style }) {
   };
 
   return (
-    <Card isPadded={false} style={[styles.frame, style]}>
+    <Card isPadded={false} style={styles.frame}>
       <MapView
         // The map reads its region only on mount.
         key={`${latitude},${longitude}`}

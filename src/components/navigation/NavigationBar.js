@@ -27,7 +27,6 @@ export function NavigationBar({
   isSolid = variant !== 'hero',
   onBack,
   actions = [],
-  trailing,
 }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -75,7 +74,6 @@ export function NavigationBar({
           {actions.map((action) => (
             <IconButton key={action.label} variant={buttonVariant} {...action} />
           ))}
-          {trailing}
         </View>
       </View>
     </View>

@@ -14,7 +14,6 @@ export function ConfirmDialog({
   confirmVariant = 'danger',
   cancelLabel = 'Cancel',
   isLoading = false,
-  isConfirmDisabled = false,
   onConfirm,
   onCancel,
   children,
@@ -34,7 +33,6 @@ export function ConfirmDialog({
           label={confirmLabel}
           variant={confirmVariant}
           isLoading={isLoading}
-          disabled={isConfirmDisabled}
           onPress={onConfirm}
         />
         <Button label={cancelLabel} variant="outline" disabled={isLoading} onPress={onCancel} />

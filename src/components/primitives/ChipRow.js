@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { LAYOUT, SPACING } from '../../design/spacing';
 
 /** Scrolls its chips from edge to edge, starting at `inset`. */
-export function ChipRow({ inset = LAYOUT.gutter, style, children }) {
+export function ChipRow({ inset = LAYOUT.gutter, children }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.row, style]}
+      style={styles.row}
       contentContainerStyle={[styles.content, { paddingHorizontal: inset }]}
     >
       {children}

@@ -12,7 +12,7 @@ import { useServices } from '../../store/AppContext';
 import { Touchable } from './Touchable';
 
 /** One option among several, such as a star or a swatch. It springs and ticks when chosen. */
-export function ChoiceTouchable({ isSelected, onPress, style, children, ...touchableProps }) {
+export function ChoiceTouchable({ isSelected, onPress, children, ...touchableProps }) {
   const { haptics } = useServices();
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -34,7 +34,7 @@ export function ChoiceTouchable({ isSelected, onPress, style, children, ...touch
       aria-checked={isSelected}
       feedback="icon"
       onPress={handlePress}
-      style={[styles.cell, style]}
+      style={styles.cell}
       {...touchableProps}
     >
       <Animated.View style={scaleStyle}>{children}</Animated.View>

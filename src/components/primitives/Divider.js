@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../design/useStyles';
 
-export function Divider({ style }) {
+export function Divider() {
   const styles = useStyles(createStyles);
 
-  return <View style={[styles.divider, style]} />;
+  return <View style={styles.divider} />;
 }
 
 function createStyles(colors) {

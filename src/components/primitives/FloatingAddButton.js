@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 /** Positions itself at the bottom right of its parent, above the safe area. */
-export function FloatingAddButton({ label, onPress, style }) {
+export function FloatingAddButton({ label, onPress }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const position = {
@@ -21,7 +21,7 @@ export function FloatingAddButton({ label, onPress, style }) {
       label={label}
       feedback="floating"
       onPress={onPress}
-      style={[styles.button, position, style]}
+      style={[styles.button, position]}
     >
       <Icon name="add" size={26} color="onAccent" />
     </Touchable>

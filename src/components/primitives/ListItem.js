@@ -17,7 +17,7 @@ const VARIANTS = {
 
 /**
  * A row that is a control when it has `onPress`. The 'value' and 'link' variants show `overline`,
- * a field's label, above the `title`. `trailing` replaces `value` and `trailingIcon`.
+ * a field's label, above the `title`.
  */
 export function ListItem({
   title,
@@ -25,24 +25,19 @@ export function ListItem({
   caption,
   value,
   icon,
-  leading,
-  trailing,
   onPress,
   trailingIcon = onPress ? 'chevron-forward' : null,
   variant = 'default',
   isLoading = false,
   hasDivider = true,
   disabled,
-  accessibilityLabel,
-  style,
 }) {
   const styles = useStyles(createStyles);
   const { titleVariant, titleColor, iconColor } = VARIANTS[variant];
-  const rowStyle = [styles.row, hasDivider && styles.divider, style];
+  const rowStyle = [styles.row, hasDivider && styles.divider];
 
   const content = (
     <>
-      {leading}
       {icon ? (
         <View style={styles.iconCircle}>
           <Icon name={icon} size={16} color={iconColor} />
@@ -55,22 +50,19 @@ export function ListItem({
         variant={titleVariant}
         color={titleColor}
       />
-      {trailing}
       {value ? (
         <Text color="textMuted" style={styles.value}>
           {value}
         </Text>
       ) : null}
       {isLoading ? <Spinner /> : null}
-      {trailingIcon && !trailing && !isLoading ? (
-        <Icon name={trailingIcon} size={16} color="textMuted" />
-      ) : null}
+      {trailingIcon && !isLoading ? <Icon name={trailingIcon} size={16} color="textMuted" /> : null}
     </>
   );
 
   if (!onPress)
     return (
-      <View accessible={!trailing} style={rowStyle}>
+      <View accessible style={rowStyle}>
         {content}
       </View>
     );
@@ -78,7 +70,7 @@ export function ListItem({
   return (
     <Touchable
       role={variant === 'link' ? 'link' : 'button'}
-      label={accessibilityLabel ?? [overline, title, value].filter(Boolean).join(', ')}
+      label={[overline, title, value].filter(Boolean).join(', ')}
       accessibilityHint={caption}
       isLoading={isLoading}
       disabled={disabled}

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../design/useStyles';
 
 /** The root of a screen. Headers and footers handle the top and bottom safe areas. */
-export function Screen({ isFullBleed = false, style, ...viewProps }) {
+export function Screen({ isFullBleed = false, ...viewProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const sidePadding = isFullBleed ? null : { paddingLeft: insets.left, paddingRight: insets.right };
 
-  return <View style={[styles.screen, sidePadding, style]} {...viewProps} />;
+  return <View style={[styles.screen, sidePadding]} {...viewProps} />;
 }
 
 function createStyles(colors) {

@@ -11,7 +11,6 @@ import { Text } from './Text';
 export function Section({
   title,
   titleVariant = 'heading',
-  caption,
   trailing,
   hasDivider = true,
   style,
@@ -24,7 +23,7 @@ export function Section({
     <View style={[styles.section, hasDivider && styles.divider, style]} {...viewProps}>
       {title ? (
         <View style={styles.header}>
-          <View style={styles.titles}>
+          <View style={styles.title}>
             <Text
               role="heading"
               variant={titleVariant}
@@ -32,11 +31,6 @@ export function Section({
             >
               {title}
             </Text>
-            {caption ? (
-              <Text variant="caption" color="textMuted">
-                {caption}
-              </Text>
-            ) : null}
           </View>
           {trailing}
         </View>
@@ -51,6 +45,6 @@ function createStyles(colors) {
     section: { padding: LAYOUT.gutter, gap: SPACING.lg },
     divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.divider },
     header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-    titles: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
+    title: { flexGrow: 1, flexShrink: 1 },
   });
 }

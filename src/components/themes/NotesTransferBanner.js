@@ -13,7 +13,7 @@ function formatLabels(labels) {
 }
 
 /** Names the values that the chosen theme has no field for. Renders nothing if there are none. */
-export function NotesTransferBanner({ labelledValues, style }) {
+export function NotesTransferBanner({ labelledValues }) {
   if (labelledValues.length === 0) return null;
   const labels = formatLabels(labelledValues.map(({ label }) => label));
 
@@ -22,7 +22,6 @@ export function NotesTransferBanner({ labelledValues, style }) {
       tone="accent"
       icon="document-text-outline"
       message={`${labels} will be added to the notes.`}
-      style={style}
     />
   );
 }

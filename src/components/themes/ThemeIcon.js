@@ -4,7 +4,7 @@ import { getOnThemeColor } from '../../design/colors';
 import { RADII } from '../../design/spacing';
 import { ThemeGlyph } from './ThemeGlyph';
 
-/** The theme's icon on a circle of its color. `size` is 28, 36 or 44. */
+/** The theme's icon on a circle of its color. */
 export function ThemeIcon({ theme, size = 36, style }) {
   return (
     <View

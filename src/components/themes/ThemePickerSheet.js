@@ -5,7 +5,6 @@ import { ThemeRadioList } from './ThemeRadioList';
 export function ThemePickerSheet({
   isOpen,
   title = 'Choose a theme',
-  overline,
   onSelect,
   onClose,
   children,
@@ -17,7 +16,7 @@ export function ThemePickerSheet({
   }
 
   return (
-    <BottomSheet isOpen={isOpen} overline={overline} title={title} onClose={onClose}>
+    <BottomSheet isOpen={isOpen} title={title} onClose={onClose}>
       <ThemeRadioList onSelect={selectTheme} {...listProps} />
       {children}
     </BottomSheet>

@@ -17,7 +17,6 @@ export function ThemeRadioList({
   themes,
   selectedThemeId,
   getLabel = (theme) => theme.name,
-  getCaption,
   onSelect,
 }) {
   const [query, setQuery] = useState('');
@@ -41,7 +40,6 @@ export function ThemeRadioList({
         <RadioRow
           key={theme.id}
           label={getLabel(theme)}
-          caption={getCaption?.(theme)}
           leading={<ThemeIcon theme={theme} size={28} />}
           isSelected={theme.id === selectedThemeId}
           onPress={() => onSelect(theme)}

@@ -2,7 +2,6 @@ export const DEVICE_ERROR_MESSAGES = {
   'device/camera-denied': 'Pinfolio has no access to the camera. You can allow it in Settings.',
   'device/camera-unavailable':
     'The camera isn’t available on this device. Choose a photo from your library instead.',
-  'device/library-denied': 'Pinfolio has no access to your photos. You can allow it in Settings.',
   'device/image-unreadable': 'This photo can’t be read. Try another one.',
   'device/location-unavailable':
     'Couldn’t find your location. Check that location services are on, then try again.',

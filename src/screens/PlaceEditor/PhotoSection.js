@@ -14,8 +14,6 @@ import { addPhoto } from '../../store/photoActions';
 import { PhotoPreview } from './PhotoPreview';
 import { usePlaceEntry } from './usePlaceEntry';
 
-const PERMISSION_ERROR_CODES = ['device/camera-denied', 'device/library-denied'];
-
 export function PhotoSection({ placeId, isProcessing, onProcessingChange, onBeforeCamera }) {
   const app = useApp();
   const { photoPicker } = app.services;
@@ -80,7 +78,7 @@ export function PhotoSection({ placeId, isProcessing, onProcessingChange, onBefo
         <Banner
           icon="alert-circle-outline"
           message={getErrorMessage(error)}
-          action={PERMISSION_ERROR_CODES.includes(error.code) ? settingsAction : null}
+          action={error.code === 'device/camera-denied' ? settingsAction : null}
         />
       ) : null}
       <ActionSheet

@@ -48,7 +48,6 @@ export function MapView({
   onPress,
   onLongPress,
   onRegionChangeComplete,
-  onReady,
 }) {
   const mapRef = useRef(null);
   const pendingRegionRef = useRef(null);
@@ -73,7 +72,6 @@ export function MapView({
     setIsReady(true);
     if (pendingRegionRef.current) animateToRegion(pendingRegionRef.current);
     pendingRegionRef.current = null;
-    onReady?.();
   }
 
   function handleMarkerPress(id) {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { PlainSignInButton } from '../../../src/services/views/PlainSignInButton';
@@ -18,11 +18,7 @@ export function createFakeViews({ hasMapTiles = true } = {}) {
   const mapHandle = { animateToRegion: jest.fn(), takeSnapshot: jest.fn(async () => null) };
 
   function MapView({ ref, fallback, ...props }) {
-    const { markers = [], onMarkerPress, onMarkerDragEnd, onReady } = props;
-    const reportReady = useEffectEvent(() => hasMapTiles && onReady?.());
-    useEffect(() => {
-      reportReady();
-    }, []);
+    const { markers = [], onMarkerPress, onMarkerDragEnd } = props;
     useImperativeHandle(ref, () => mapHandle, []);
 
     if (!hasMapTiles) return <View style={props.style}>{fallback}</View>;

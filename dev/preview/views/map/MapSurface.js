@@ -27,7 +27,6 @@ export function MapSurface({
   onPress,
   onLongPress,
   onRegionChangeComplete,
-  onReady,
 }) {
   const colorScheme = useColorScheme();
   const canvasRef = useRef(null);
@@ -36,9 +35,6 @@ export function MapSurface({
   useImperativeHandle(ref, () => ({
     showRegion: (region) => setCamera(fitCamera(region, viewport)),
   }));
-
-  const reportReady = useEffectEvent(() => onReady?.());
-  useEffect(() => void reportReady(), []);
 
   const reportRegion = useEffectEvent(() => onRegionChangeComplete?.(toRegion(camera, viewport)));
   useEffect(() => {
