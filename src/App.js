@@ -18,7 +18,7 @@ import { createApp, startApp } from './store/createApp';
 export function App({ services, children }) {
   const [app] = useState(() => createApp(services));
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  // The system font is better than no app.
+  // After a `fontError` the app renders in the system font.
   const canRender = areFontsLoaded || fontError !== null;
 
   useEffect(() => startApp(app), [app]);

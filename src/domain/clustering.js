@@ -102,7 +102,7 @@ function groupByCell(places, { cellsPerAxis, columns, rows }) {
   });
 }
 
-/** Two cells can have their centres right at a shared edge. The fuller one absorbs the other. */
+/** Two cells can have their centres right at a shared edge. The one with more places absorbs the other. */
 function mergeOverlappingCells(cells, worldSize) {
   const minDistance = MIN_MARKER_DISTANCE / worldSize;
   const isOverlapping = (first, second) => {
@@ -115,8 +115,8 @@ function mergeOverlappingCells(cells, worldSize) {
     (first, second) => second.places.length - first.places.length || first.key - second.key,
   );
   for (const cell of cells) {
-    const fullerCell = mergedCells.find((candidate) => isOverlapping(candidate, cell));
-    if (fullerCell) fullerCell.places = fullerCell.places.concat(cell.places);
+    const largerCell = mergedCells.find((candidate) => isOverlapping(candidate, cell));
+    if (largerCell) largerCell.places = largerCell.places.concat(cell.places);
     else mergedCells.push(cell);
   }
   return mergedCells;

@@ -31,8 +31,8 @@ const PROVIDERS = [
       String.raw`^(?:maps\.${GOOGLE_DOMAIN}(?:/|$)|(?:www\.)?${GOOGLE_DOMAIN}/maps\b)`,
       'i',
     ),
-    getPins: getGoogleSubjects,
-    getNames: getGoogleSubjects,
+    getPins: listGoogleQueries,
+    getNames: listGoogleQueries,
     getViewport: ({ path, getParameter }) =>
       path.includes('!1s') || getParameter('cid') || getParameter('ftid')
         ? null
@@ -78,7 +78,7 @@ const PROVIDERS = [
   },
 ];
 
-function getGoogleSubjects({ path, getParameter }) {
+function listGoogleQueries({ path, getParameter }) {
   const segment = /\/maps\/(?:place|search)\/(?!@|data=)([^/]+)/.exec(path)?.[1];
   return [
     segment && decodePathSegment(segment),

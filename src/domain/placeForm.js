@@ -105,8 +105,10 @@ export function createPlaceFormSchema(fields, locale) {
   const { name, notesMarkdown } = placeSchema.shape;
 
   function checkForm(form, context) {
-    const addIssue = (path, message) =>
-      message && context.addIssue({ code: 'custom', path, message });
+    function addIssue(path, message) {
+      if (message) context.addIssue({ code: 'custom', path, message });
+    }
+
     const getMessage = (schema, value) => schema.safeParse(value).error?.issues[0].message;
     const fullNotes = appendLabelledValues(form.notesMarkdown, form.carriedValues);
 

@@ -47,6 +47,7 @@ export function createPlaceSorter(order, { languageTag, position }) {
       items = places.map(createItem).sort(compareItems);
     } else {
       const changedPlaces = new Set(places);
+      // `delete` is true for an unchanged place, so only new and edited ones stay in the set.
       items = items.filter(({ place }) => changedPlaces.delete(place));
       changedPlaces.forEach((place) => insertSorted(items, createItem(place), compareItems));
     }

@@ -1,7 +1,11 @@
 import { convertFieldValue, formatPlainValue } from './fieldValues';
 import { LIMITS } from './limits';
 import { getNameKey } from './names';
-import { truncateText } from './truncateText';
+
+/** `maxLength` is in code points, which are counted only if the code units exceed it. */
+function exceedsLength(text, maxLength) {
+  return text.length > maxLength && [...text].length > maxLength;
+}
 
 function formatLine({ label, value }) {
   return `${label}: ${formatPlainValue(value)}`;
@@ -51,6 +55,6 @@ export function transferValues(labelledValues, targetFields, notesMarkdown) {
     valueByFieldId,
     unmatchedValues,
     notesMarkdown: extendedNotes,
-    exceedsNotesLimit: truncateText(extendedNotes, LIMITS.notesLength) !== extendedNotes,
+    exceedsNotesLimit: exceedsLength(extendedNotes, LIMITS.notesLength),
   };
 }

@@ -12,7 +12,7 @@ async function readHead(files, uri) {
   }
 }
 
-async function holdsPlaceFile(bytes) {
+async function containsSpotJson(bytes) {
   const { paths } = await openZip(bytes, { maxInflatedBytes: 0 });
   return listJsonPaths(paths).length > 0;
 }
@@ -28,9 +28,9 @@ export async function detectFileKind(files, { uri, name }) {
     if (isBackupHead(head)) return 'backup';
     if (/\.spot$/i.test(name)) return 'spot';
     if (!isZip(head) || size > MAX_SPOT_BYTES) return 'other';
-    return (await holdsPlaceFile(await files.readBytes(uri))) ? 'spot' : 'other';
+    return (await containsSpotJson(await files.readBytes(uri))) ? 'spot' : 'other';
   } catch {
-    // Either screen meets the same failure and explains it. The name says which one fits.
+    // Both import screens repeat the read and show its error. The extension selects the screen.
     return /\.(?:zip|kmz)$/i.test(name) ? 'other' : 'spot';
   }
 }

@@ -12,10 +12,13 @@ export function useCancellableTask(task) {
 
   useEffect(() => {
     const controller = new AbortController();
-    const publishState = (nextState) => !controller.signal.aborted && setState(nextState);
     let percent = 0;
 
-    // A task reports each of thousands of items, and only whole percents are worth a render.
+    function publishState(nextState) {
+      if (!controller.signal.aborted) setState(nextState);
+    }
+
+    // A task reports each of thousands of items, and only whole percents cause a render.
     function handleProgress(progress) {
       if (Math.floor(progress * 100) === percent) return;
       percent = Math.floor(progress * 100);

@@ -132,8 +132,8 @@ export class Transaction {
     this.changedEntries[getTableName(entity)].set(entry.id, replaceSyncRecord(entry, syncRecord));
   }
 
-  /** Shows `keptVersion` ahead of the versions that are kept already. */
-  setKeptVersion(placeId, keptVersion) {
+  /** Stores `keptVersion` ahead of the versions that are kept already. */
+  addKeptVersion(placeId, keptVersion) {
     const keptVersions = listKeptVersions(this.getEntry('placeEntries', placeId));
     this.replaceKeptVersions(placeId, [keptVersion, ...keptVersions]);
   }

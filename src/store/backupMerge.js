@@ -28,10 +28,10 @@ function selectFittingFields(entry, backupFields, chosenFields) {
   const laterFields = liveFields.filter(({ id }) => !backupFields.some((field) => field.id === id));
   if (laterFields.length === 0) return chosenFields;
 
-  const takenLabels = new Set(liveFields.map(({ label }) => getNameKey(label)));
+  const usedLabelKeys = new Set(liveFields.map(({ label }) => getNameKey(label)));
   const isPresent = (field) => liveFields.some(({ id }) => id === field.id);
   const addedFields = chosenFields
-    .filter((field) => !isPresent(field) && !takenLabels.has(getNameKey(field.label)))
+    .filter((field) => !isPresent(field) && !usedLabelKeys.has(getNameKey(field.label)))
     .slice(0, Math.max(0, LIMITS.fieldsPerTheme - liveFields.length));
   return [...chosenFields.filter(isPresent), ...addedFields];
 }
@@ -49,7 +49,7 @@ function describeMerge(entity, storedRecord, record, childEntity, children) {
  */
 export function mergeThemeItem(entry, { theme, fieldDefs }) {
   // A restore deletes nothing: a tombstone only supplies the fields of unsorted places.
-  const record = theme.deleted ? !entry.theme && theme : chooseRecord(theme, entry.theme);
+  const record = theme.deleted && entry.theme ? null : chooseRecord(theme, entry.theme);
   const chosenFields = chooseRecords(entry, 'fieldDef', fieldDefs);
   const fields = selectFittingFields(entry, fieldDefs, chosenFields);
   return {

@@ -21,7 +21,7 @@ export async function refreshLocation(app) {
   try {
     await updatePosition(app, await app.services.location.getPermission());
   } catch {
-    // Nobody asked for a position, and distances are only shown while it is known.
+    // The user did not request this position, so a failure only hides the distances.
     app.locationStore.setState({ position: null });
   }
 }

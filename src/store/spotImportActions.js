@@ -80,7 +80,7 @@ export function findMatchingTheme(themes, receivedPlace) {
 }
 
 /** Checks the import against the current collection and returns what it writes. */
-function planImport(app, receivedPlace, themeId) {
+function planReceivedPlace(app, receivedPlace, themeId) {
   const { newTheme } = receivedPlace;
   const existingTheme = app.collectionStore.getState().themeById.get(themeId);
   if (!existingTheme && themeId !== newTheme.id) {
@@ -101,12 +101,16 @@ export async function importReceivedPlace(app, receivedPlace, themeId) {
   const { placeId: id, place, newTheme, photo } = receivedPlace;
 
   // A refused import must not leave a photo behind, so it is checked before and after storing it.
-  planImport(app, receivedPlace, themeId);
+  planReceivedPlace(app, receivedPlace, themeId);
   const photoId = photo && (await addPhoto(app, id, photo.uri)).id;
 
   await app.database.transact((transaction) => {
     if (isLive(transaction.getRecord('place', { id }))) return;
-    const { isNewTheme, notesMarkdown, valueByFieldId } = planImport(app, receivedPlace, themeId);
+    const { isNewTheme, notesMarkdown, valueByFieldId } = planReceivedPlace(
+      app,
+      receivedPlace,
+      themeId,
+    );
     if (isNewTheme) writeTheme(transaction, newTheme);
     const changes = { ...place, themeId, notesMarkdown, photoId, importedFrom: true };
     writePlace(transaction, { id, changes, valueByFieldId });

@@ -53,7 +53,7 @@ export function createSession({ services, database, workIndex, onProgress }) {
     }
   }
 
-  async function connect() {
+  async function openConnection() {
     const uid = await context.request(cloud.restoreSession());
     if (uid !== getMetadata().signedInUid) {
       throw new AppError('cloud/signed-out', 'Firebase Auth has no session for signedInUid');
@@ -73,7 +73,7 @@ export function createSession({ services, database, workIndex, onProgress }) {
   }
 
   async function catchUp() {
-    await connect();
+    await openConnection();
     await verifyProfile(context);
     const serverTimeMs = await sendHeartbeat();
 

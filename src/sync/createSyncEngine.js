@@ -87,7 +87,7 @@ export function createSyncEngine(services, database) {
     publishState();
   }
 
-  function activate() {
+  function activateEngine() {
     if (workIndex) return;
     workIndex = createWorkIndex();
     workIndex.indexEntries(database.getSnapshot());
@@ -116,7 +116,7 @@ export function createSyncEngine(services, database) {
         database.subscribe((snapshot, changedEntries) => {
           if (workIndex) handleDatabaseChange(changedEntries);
           // The timer lets the first screen render before the index is built or Firebase loads.
-          else scope.startTimer(activate, 0);
+          else scope.startTimer(activateEngine, 0);
         }),
         network.subscribe(handleNetworkChange),
         lifecycle.subscribe((isForeground) => isForeground && startAttempt()),
@@ -146,7 +146,7 @@ export function createSyncEngine(services, database) {
       } finally {
         disconnectionCount -= 1;
         if (workIndex) startAttempt();
-        else if (database.getSnapshot() && engineScope?.isClosed() === false) activate();
+        else if (database.getSnapshot() && engineScope?.isClosed() === false) activateEngine();
       }
     },
 
@@ -157,8 +157,8 @@ export function createSyncEngine(services, database) {
         throw new AppError('cloud/signed-out', 'signedInUid differs from syncedUid');
       }
       const download = createSession({ services, database, workIndex, onProgress: publishState });
-      const withdraw = engineScope.onClose(download.close);
-      await download.downloadEverything().finally(withdraw);
+      const unregisterCleanup = engineScope.onClose(download.close);
+      await download.downloadEverything().finally(unregisterCleanup);
     },
 
     listRejectedItems: () => workIndex?.listRejectedItems() ?? [],

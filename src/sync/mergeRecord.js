@@ -86,6 +86,6 @@ export function mergeRecord(transaction, entity, remote) {
     reviveRecord(transaction, entity, remote, local);
     return;
   }
-  if (resolution === 'replaceAndKeep') transaction.setKeptVersion(local.id, local);
+  if (resolution === 'replaceAndKeep') transaction.addKeptVersion(local.id, local);
   storeRemoteRecord(transaction, entity, remote, local);
 }

@@ -26,7 +26,7 @@ function selectItems(entity, records, predicate) {
 }
 
 function listExpiredThemeItems(entry, criteria) {
-  const isThemeGone = isPurgeFinal(entry, 'theme', entry.theme, criteria);
+  const isThemePurged = isPurgeFinal(entry, 'theme', entry.theme, criteria);
   const isExpired = (record) => isExpiredTombstone(record, criteria);
   return [
     // Places that outlive their theme still show its fields, under "Unsorted".
@@ -35,13 +35,13 @@ function listExpiredThemeItems(entry, criteria) {
       [entry.theme],
       (theme) => isExpired(theme) && !criteria.isThemeInUse(theme.id),
     ),
-    ...selectItems('fieldDef', entry.fieldDefs, (field) => isThemeGone || isExpired(field)),
+    ...selectItems('fieldDef', entry.fieldDefs, (field) => isThemePurged || isExpired(field)),
   ];
 }
 
 function listExpiredPlaceItems(entry, criteria) {
   const { cutoff, finalFieldIds } = criteria;
-  const isPlaceGone = isPurgeFinal(entry, 'place', entry.place, criteria);
+  const isPlacePurged = isPurgeFinal(entry, 'place', entry.place, criteria);
   const isOld = (timestamp) => timestamp !== null && timestamp <= cutoff;
 
   return [
@@ -49,24 +49,24 @@ function listExpiredPlaceItems(entry, criteria) {
     ...selectItems(
       'draft',
       [entry.draft],
-      (draft) => (draft.deleted || isPlaceGone) && isOld(draft.updatedAt),
+      (draft) => (draft.deleted || isPlacePurged) && isOld(draft.updatedAt),
     ),
     ...selectItems(
       'fieldValue',
       entry.fieldValues,
-      ({ fieldId }) => isPlaceGone || finalFieldIds.has(fieldId),
+      ({ fieldId }) => isPlacePurged || finalFieldIds.has(fieldId),
     ),
     ...selectItems(
       'photo',
       entry.photos,
       ({ id, unreferencedSince }) =>
-        !isPhotoReferenced(entry, id) && (isPlaceGone || isOld(unreferencedSince)),
+        !isPhotoReferenced(entry, id) && (isPlacePurged || isOld(unreferencedSince)),
     ),
   ];
 }
 
 /** Lists the photos whose `unreferencedSince` no longer says whether anything refers to them. */
-function listMislabelledPhotos(entry) {
+function listPhotosWithStaleTimestamp(entry) {
   return entry.photos.filter(
     (photo) =>
       !photo.purged && isPhotoReferenced(entry, photo.id) === (photo.unreferencedSince !== null),
@@ -93,7 +93,7 @@ function purgePlaceEntry(transaction, placeId, criteria) {
   const getEntry = () => transaction.getEntry('placeEntries', placeId);
   if (hasObsoleteKeptVersion(getEntry(), criteria)) transaction.replaceKeptVersions(placeId, []);
 
-  for (const photo of listMislabelledPhotos(getEntry())) {
+  for (const photo of listPhotosWithStaleTimestamp(getEntry())) {
     const unreferencedSince = photo.unreferencedSince ? null : criteria.timestamp;
     transaction.putRecord('photo', { ...photo, unreferencedSince });
   }
@@ -111,7 +111,7 @@ const PURGE_STEPS = [
     tableName: 'placeEntries',
     hasWork: (entry, criteria) =>
       hasObsoleteKeptVersion(entry, criteria) ||
-      listMislabelledPhotos(entry).length > 0 ||
+      listPhotosWithStaleTimestamp(entry).length > 0 ||
       listExpiredPlaceItems(entry, criteria).length > 0,
     collectItems: purgePlaceEntry,
   },

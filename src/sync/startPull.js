@@ -54,16 +54,20 @@ export function startPull(session, cursorMs) {
     if (!scope.isClosed()) session.scope.close(error);
   }
 
-  // A download reports no progress, and a stale listener no failure. A probe tells slow from gone.
+  // A download reports no progress, and a stale listener no failure. A probe request
+  // distinguishes a slow connection from a lost one.
   function startStaleTimer(staleDurationMs = PROBE_INTERVAL_MS) {
-    async function probe() {
+    async function probeConnection() {
       if (hasCatchUp && staleDurationMs > RESPONSE_TIMEOUT_MS) {
         throw createTimeoutError(RESPONSE_TIMEOUT_MS);
       }
       await request(connection.readProfile());
       if (cancelStaleTimer === cancelTimer) startStaleTimer(staleDurationMs + PROBE_INTERVAL_MS);
     }
-    const cancelTimer = scope.startTimer(() => probe().catch(failSession), PROBE_INTERVAL_MS);
+    const cancelTimer = scope.startTimer(
+      () => probeConnection().catch(failSession),
+      PROBE_INTERVAL_MS,
+    );
     cancelStaleTimer = cancelTimer;
   }
 

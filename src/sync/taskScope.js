@@ -9,7 +9,7 @@ export function createTaskScope(clock) {
   const cleanups = new Set();
   let closeReason = null;
 
-  /** Runs `cleanup` when the scope closes. Returns the function that withdraws it. */
+  /** Runs `cleanup` when the scope closes. Returns the function that unregisters it. */
   function onClose(cleanup) {
     if (closeReason) cleanup(closeReason);
     else cleanups.add(cleanup);
@@ -26,21 +26,21 @@ export function createTaskScope(clock) {
   /** Settles like `promise`, but rejects as soon as the scope closes. */
   function guard(promise) {
     return new Promise((resolve, reject) => {
-      const withdraw = onClose(reject);
-      promise.then(resolve, reject).then(withdraw);
+      const unregisterCleanup = onClose(reject);
+      promise.then(resolve, reject).then(unregisterCleanup);
     });
   }
 
   /** Returns the function that cancels the timer. */
   function startTimer(callback, delayMs) {
     const handle = clock.setTimeout(() => {
-      withdraw();
+      unregisterCleanup();
       callback();
     }, delayMs);
-    const withdraw = onClose(() => clock.clearTimeout(handle));
+    const unregisterCleanup = onClose(() => clock.clearTimeout(handle));
 
     return () => {
-      withdraw();
+      unregisterCleanup();
       clock.clearTimeout(handle);
     };
   }

@@ -8,7 +8,7 @@ function createPlace(properties) {
   return { ...version, name: 'Fábrica', ...properties };
 }
 
-function resolve(local, remote, options) {
+function getResolution(local, remote, options) {
   return resolveConflict({
     entity: 'place',
     deviceId: 'phone',
@@ -57,17 +57,19 @@ test.each([
     'replace',
   ],
 ])('%s', (description, local, remote, expectedResolution) => {
-  expect(resolve(local, remote)).toBe(expectedResolution);
+  expect(getResolution(local, remote)).toBe(expectedResolution);
 });
 
 test('a record from a backup outlives a later tombstone', () => {
-  expect(resolve({}, { ...TOMBSTONE, updatedAt: LATER }, { isRestored: true })).toBe('revive');
+  expect(getResolution({}, { ...TOMBSTONE, updatedAt: LATER }, { isRestored: true })).toBe(
+    'revive',
+  );
 });
 
 test('a record from a backup yields to a later edit', () => {
-  expect(resolve({}, { updatedAt: LATER }, { isRestored: true })).toBe('replace');
+  expect(getResolution({}, { updatedAt: LATER }, { isRestored: true })).toBe('replace');
 });
 
 test('a record that is in use outlives a stub', () => {
-  expect(resolve({}, { ...STUB, updatedAt: LATER }, { isInUse: true })).toBe('revive');
+  expect(getResolution({}, { ...STUB, updatedAt: LATER }, { isInUse: true })).toBe('revive');
 });

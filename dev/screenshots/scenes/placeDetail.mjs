@@ -22,7 +22,7 @@ function editStoredPlace(page, name, { changes = {}, keptChanges = null, hasDraf
       return database.transact((transaction) => {
         const place = transaction.editRecord('place', { id, ...options.changes });
         if (options.keptChanges)
-          transaction.setKeptVersion(id, { ...place, ...options.keptChanges });
+          transaction.addKeptVersion(id, { ...place, ...options.keptChanges });
         if (options.hasDraft) {
           transaction.editRecord('draft', { id, isNewPlace: false, photoId: null, formJson: '{}' });
         }

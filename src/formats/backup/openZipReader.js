@@ -9,7 +9,7 @@ const MAX_ENTRY_BYTES = 16 * BYTES_PER_MEGABYTE;
 
 /**
  * Reads a zip archive one entry at a time, through its central directory. fflate's streaming
- * `Unzip` won't do: it ends an entry at the first bytes that look like a zip signature, which a
+ * `Unzip` is unsuitable: it ends an entry at the first bytes that look like a zip signature, which a
  * JPEG can contain, and it verifies no checksum.
  */
 export async function openZipReader(fileReader, scheduler) {

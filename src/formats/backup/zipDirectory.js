@@ -57,7 +57,9 @@ function applyZip64Values(entry, view, startOffset, endOffset) {
     if (view.getUint16(offset) !== ZIP64_EXTRA_FIELD_ID) continue;
     ['size', 'storedSize', 'headerOffset']
       .filter((key) => entry[key] === ZIP64_PLACEHOLDER)
-      .forEach((key, index) => (entry[key] = view.getUint64(offset + 4 + index * 8)));
+      .forEach((key, index) => {
+        entry[key] = view.getUint64(offset + 4 + index * 8);
+      });
   }
 }
 

@@ -68,18 +68,20 @@ export function parseDate(text, order) {
   return time && /[1-9]/.test(time[0]) ? null : parseDay(text, order);
 }
 
-/** Returns an ISO timestamp, or null. A time without a zone is local; no time means noon. */
-export function parseTimestamp(text, order) {
-  const date = new Date(UTC_TIMESTAMP.test(text) ? text : spellIsoTimestamp(text, order));
-  // This is also false for an invalid date.
-  return date.getUTCFullYear() <= MAX_YEAR ? date.toISOString() : null;
-}
-
-function spellIsoTimestamp(text, order) {
+function formatIsoTimestamp(text, order) {
   const day = parseDay(text, order);
-  if (!day) return NaN;
+  if (!day) return null;
   const [, hour = 12, minute = '00', second = '00', period, zone = ''] = TIME.exec(text) ?? [];
   const hourOfDay = period ? (hour % 12) + (/p/i.test(period) ? 12 : 0) : hour;
   const offset = zone.toUpperCase().replace(/(\d\d)(\d\d)$/, '$1:$2');
   return `${day}T${padNumber(hourOfDay)}:${minute}:${second}${offset}`;
+}
+
+/** Returns an ISO timestamp, or null. A time without a zone is local; no time means noon. */
+export function parseTimestamp(text, order) {
+  const isoText = UTC_TIMESTAMP.test(text) ? text : formatIsoTimestamp(text, order);
+  if (!isoText) return null;
+  const date = new Date(isoText);
+  // This is also false for an invalid date.
+  return date.getUTCFullYear() <= MAX_YEAR ? date.toISOString() : null;
 }

@@ -22,14 +22,14 @@ function getBaseName(path) {
 }
 
 /** "Saved/Want to go(1).csv" holds the list "Want to go". A KMZ's "doc.kml" has its archive's name. */
-function getListName(path, archivePath) {
+function deriveListName(path, archivePath) {
   const fileName = getBaseName(archivePath && getBaseName(path) === 'doc.kml' ? archivePath : path);
   return fileName.replace(/ ?(?:\(\d\))?(?:\.[a-z]{2,7})?$/i, '').trim() || 'Imported';
 }
 
 /** Creates what a parser reports through. */
 function createContext(session, { path, archivePath }) {
-  const fallbackListName = getListName(path, archivePath);
+  const fallbackListName = deriveListName(path, archivePath);
   const skipItem = (code, itemName) => session.skipped.push({ code, itemName });
   return {
     path,
@@ -97,8 +97,9 @@ async function readFile(session, file) {
 
 function createNoPlacesError({ fileErrors, skipped }) {
   // The unrelated files of an archive say least about what went wrong.
-  const isVague = ({ code }) => code === 'import/unknown-format' || code === 'import/no-header';
-  const fileError = fileErrors.find((error) => !isVague(error)) ?? fileErrors[0];
+  const isGenericError = ({ code }) =>
+    code === 'import/unknown-format' || code === 'import/no-header';
+  const fileError = fileErrors.find((error) => !isGenericError(error)) ?? fileErrors[0];
   const details = { skippedCode: skipped[0]?.code };
   return fileError ?? new AppError('import/no-places', 'The files yield no candidate', { details });
 }

@@ -23,7 +23,7 @@ export function BulkImportScreen({ navigation, route }) {
   );
   const { run, startRun, cancelRun, undoRun } = useImportRun(plan?.pins);
   const fileText = files.length === 1 ? files[0].name : formatCount(files.length, 'file');
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
 
   // Leaving halfway would keep an arbitrary part of the places, so it cancels the import instead.
   usePreventRemove(run.status === 'storing' || run.status === 'undoing', cancelRun);
@@ -43,13 +43,16 @@ export function BulkImportScreen({ navigation, route }) {
           title={
             files.length === 1 ? 'This file can’t be imported' : 'These files can’t be imported'
           }
-          action={{ label: 'Close', accessibilityLabel: 'Close import', onPress: close }}
+          action={{ label: 'Close', accessibilityLabel: 'Close import', onPress: closeScreen }}
         />
       );
     }
-    if (!plan) return <BusyState title="Reading your places" message={fileText} onCancel={close} />;
+    if (!plan)
+      return <BusyState title="Reading your places" message={fileText} onCancel={closeScreen} />;
     if (run.status === 'idle') {
-      return <PlanPreview plan={plan} fileText={fileText} onImport={startRun} onClose={close} />;
+      return (
+        <PlanPreview plan={plan} fileText={fileText} onImport={startRun} onClose={closeScreen} />
+      );
     }
     return (
       <RunState
@@ -57,14 +60,14 @@ export function BulkImportScreen({ navigation, route }) {
         onRetry={startRun}
         onCancel={cancelRun}
         onUndo={undoRun}
-        onClose={close}
+        onClose={closeScreen}
       />
     );
   }
 
   return (
     <Screen>
-      <NavigationBar title="Import places" variant="modal" onBack={close} />
+      <NavigationBar title="Import places" variant="modal" onBack={closeScreen} />
       {renderContent()}
     </Screen>
   );

@@ -10,18 +10,20 @@ import { useReceivedPlace } from './useReceivedPlace';
 const UNREADABLE_TITLE = "This file can't be read";
 
 function describeReadError(error) {
-  const message = getErrorMessage(error);
-  return message === UNREADABLE_TITLE ? 'It may have been moved. Try opening it again.' : message;
+  // The message of this code would only repeat the title.
+  if (error.code === 'device/file-unreadable')
+    return 'It may have been moved. Try opening it again.';
+  return getErrorMessage(error);
 }
 
 export function ImportPreviewScreen({ route }) {
   const navigation = useNavigation();
   const { receivedPlace, error } = useReceivedPlace(route.params.file.uri);
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
 
   return (
     <Screen>
-      <NavigationBar title="Import place" variant="modal" onBack={close} />
+      <NavigationBar title="Import place" variant="modal" onBack={closeScreen} />
       {receivedPlace ? <ImportForm receivedPlace={receivedPlace} /> : null}
       {error ? (
         <EmptyState
@@ -29,7 +31,7 @@ export function ImportPreviewScreen({ route }) {
           icon="document-outline"
           title={UNREADABLE_TITLE}
           message={describeReadError(error)}
-          action={{ label: 'Close', onPress: close }}
+          action={{ label: 'Close', onPress: closeScreen }}
         />
       ) : null}
       {!receivedPlace && !error ? <SummaryCardSkeleton /> : null}

@@ -24,7 +24,7 @@ const SEARCH_BAR_HEIGHT = 60;
 const MAX_BIAS_SPAN = 60;
 
 /** Someone who is planning a trip looks for the next place near the last, not near home. */
-function findJustAddedPlace({ collectionStore, services }, themeId) {
+function findRecentPlace({ collectionStore, services }, themeId) {
   const cutoff = new Date(services.clock.now() - millisecondsInHour).toISOString();
   const places = selectThemePlaces(collectionStore.getState(), themeId).filter(
     (place) => place.createdAt >= cutoff && hasLocation(place) && !place.importedFrom,
@@ -34,7 +34,7 @@ function findJustAddedPlace({ collectionStore, services }, themeId) {
 
 function getInitialRegion(app, { location, themeId }) {
   const { collectionStore, locationStore } = app;
-  const center = location ?? findJustAddedPlace(app, themeId) ?? locationStore.getState().position;
+  const center = location ?? findRecentPlace(app, themeId) ?? locationStore.getState().position;
   if (center) return getRegionAround(center);
   return fitRegion(collectionStore.getState().places.filter(hasLocation)) ?? WORLD_REGION;
 }
@@ -46,7 +46,7 @@ export function LocationPickerScreen({ navigation, route }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const permission = useLocation((state) => state.permission);
-  const { pin, lookup, placePin } = usePin(location);
+  const { pin, lookup, movePin } = usePin(location);
   const [isSearching, setIsSearching] = useState(true);
   const [panelHeight, setPanelHeight] = useState(0);
   const [initialRegion] = useState(() => getInitialRegion(app, route.params));
@@ -65,7 +65,7 @@ export function LocationPickerScreen({ navigation, route }) {
 
   function dropPin(nextLocation) {
     stopSearching();
-    placePin(nextLocation);
+    movePin(nextLocation);
     app.services.haptics.playImpact();
   }
 

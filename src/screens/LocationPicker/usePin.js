@@ -15,33 +15,33 @@ function createPin({ address, name, ...position }) {
 export function usePin(initialLocation) {
   const { geocoder } = useServices();
   const isOnline = useIsOnline();
-  const [placedPin, setPlacedPin] = useState(() => initialLocation && createPin(initialLocation));
+  const [chosenPin, setChosenPin] = useState(() => initialLocation && createPin(initialLocation));
   const [response, setResponse] = useState(null);
 
-  const ownResponse = response?.pin === placedPin ? response : null;
-  const address = placedPin?.address ?? ownResponse?.address ?? null;
-  const needsAddress = placedPin !== null && address === null;
+  const ownResponse = response?.pin === chosenPin ? response : null;
+  const address = chosenPin?.address ?? ownResponse?.address ?? null;
+  const needsAddress = chosenPin !== null && address === null;
 
   // A lookup that has failed runs again when the connection returns.
   useEffect(() => {
     if (!needsAddress || !isOnline) return undefined;
 
     let isLatest = true;
-    geocoder.reverseGeocode(wrapPosition(placedPin)).then(
-      (foundAddress) => isLatest && setResponse({ pin: placedPin, address: foundAddress }),
-      (error) => isLatest && setResponse({ pin: placedPin, error }),
+    geocoder.reverseGeocode(wrapPosition(chosenPin)).then(
+      (foundAddress) => isLatest && setResponse({ pin: chosenPin, address: foundAddress }),
+      (error) => isLatest && setResponse({ pin: chosenPin, error }),
     );
     return () => {
       isLatest = false;
     };
-  }, [geocoder, isOnline, needsAddress, placedPin]);
+  }, [geocoder, isOnline, needsAddress, chosenPin]);
 
   return {
-    pin: placedPin && { ...placedPin, address },
+    pin: chosenPin && { ...chosenPin, address },
     lookup: {
       isPending: needsAddress && isOnline && !ownResponse,
       error: needsAddress && !isOnline ? OFFLINE_ERROR : ownResponse?.error,
     },
-    placePin: (location) => setPlacedPin(createPin(location)),
+    movePin: (location) => setChosenPin(createPin(location)),
   };
 }

@@ -21,7 +21,7 @@ export function NeedsLocationScreen({ navigation, route }) {
   const isLowWindow = useIsLowWindow();
   const handledCount = totalCount - pendingCount;
   const stepText = `Place ${formatInteger(handledCount + 1)} of ${formatInteger(totalCount)}`;
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
 
   const lastPinBanner = lastPin && (
     <Banner
@@ -34,7 +34,7 @@ export function NeedsLocationScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <NavigationBar title="Needs a location" onBack={close} />
+      <NavigationBar title="Needs a location" onBack={closeScreen} />
       {place ? (
         <>
           <FormScrollView key={place.id} hasGutter contentStyle={styles.content}>
@@ -60,7 +60,7 @@ export function NeedsLocationScreen({ navigation, route }) {
           {lastPinBanner ? (
             <ContentColumn style={styles.content}>{lastPinBanner}</ContentColumn>
           ) : null}
-          <QueueEndState queue={queue} onClose={close} />
+          <QueueEndState queue={queue} onClose={closeScreen} />
         </>
       )}
     </Screen>

@@ -20,9 +20,9 @@ function setPin(form, pin) {
 async function lookUpAddress({ getValues, setValue }, geocoder, position) {
   // A pin is complete without an address, so a failed lookup is not an error.
   const address = await geocoder.reverseGeocode(position).catch(() => null);
-  const isStillThere =
+  const isSamePosition =
     getValues('latitude') === position.latitude && getValues('longitude') === position.longitude;
-  if (address && isStillThere && !getValues('address')) setValue('address', address);
+  if (address && isSamePosition && !getValues('address')) setValue('address', address);
 }
 
 /** The form's position and address, and the ways to change them. */

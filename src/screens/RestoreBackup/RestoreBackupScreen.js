@@ -20,7 +20,7 @@ export function RestoreBackupScreen({ route }) {
     useCallback((options) => planRestore(app, uri, options), [app, uri]),
   );
 
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
 
   function renderStep() {
     if (planning.status === 'running') {
@@ -29,7 +29,7 @@ export function RestoreBackupScreen({ route }) {
           icon="archive-outline"
           title="Reading your backup"
           progress={planning.progress}
-          onCancel={close}
+          onCancel={closeScreen}
         />
       );
     }
@@ -40,23 +40,23 @@ export function RestoreBackupScreen({ route }) {
           overline="Nothing was changed"
           title="This file can’t be restored"
           error={planning.error}
-          action={{ label: 'Close', onPress: close }}
+          action={{ label: 'Close', onPress: closeScreen }}
         />
       );
     }
-    if (isConfirmed) return <RestoreRun plan={planning.result} onClose={close} />;
+    if (isConfirmed) return <RestoreRun plan={planning.result} onClose={closeScreen} />;
     return (
       <RestorePreview
         plan={planning.result}
         onConfirm={() => setIsConfirmed(true)}
-        onClose={close}
+        onClose={closeScreen}
       />
     );
   }
 
   return (
     <Screen>
-      <NavigationBar title="Restore a backup" variant="modal" onBack={close} />
+      <NavigationBar title="Restore a backup" variant="modal" onBack={closeScreen} />
       {renderStep()}
     </Screen>
   );

@@ -5,14 +5,14 @@ import { WebView } from 'react-native-webview';
 // Injected scripts run even though the document's Content Security Policy allows none.
 // Link clicks are cancelled here, because Android navigates when the app takes 250 ms to refuse.
 const BRIDGE_SCRIPT = `(() => {
-  const post = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
+  const sendMessage = (message) => window.ReactNativeWebView.postMessage(JSON.stringify(message));
   const root = document.documentElement;
-  new ResizeObserver(() => post({ height: root.getBoundingClientRect().height })).observe(root);
+  new ResizeObserver(() => sendMessage({ height: root.getBoundingClientRect().height })).observe(root);
   document.addEventListener('click', (event) => {
     const link = event.target.closest('a[href]');
     if (!link) return;
     event.preventDefault();
-    post({ url: link.href });
+    sendMessage({ url: link.href });
   });
 })(); true;`;
 

@@ -260,7 +260,7 @@ describe('kept version', () => {
         changes: { notesMarkdown: 'Notes from the tablet', ...tabletChanges },
       });
       await storedApp.database.transact((transaction) =>
-        transaction.setKeptVersion(id, keptVersion),
+        transaction.addKeptVersion(id, keptVersion),
       );
     });
     await press('View your version');

@@ -1,12 +1,14 @@
 import { AppError } from '../../../src/domain/AppError';
 
-const serialize = (record) => JSON.stringify(Object.entries(record).sort());
+const serializeRecord = (record) => JSON.stringify(Object.entries(record).sort());
 
 // Mirrors canReplace in firestore.rules, and on purpose shares no code with the client.
 function canReplace(record, stored) {
   if (record.updatedAt !== stored.updatedAt) return record.updatedAt > stored.updatedAt;
   if (record.changeTag !== stored.changeTag) return record.changeTag > stored.changeTag;
-  return serialize(record) === serialize(stored) || Boolean(record.purged && stored.deleted);
+  return (
+    serializeRecord(record) === serializeRecord(stored) || Boolean(record.purged && stored.deleted)
+  );
 }
 
 /**

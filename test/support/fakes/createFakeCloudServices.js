@@ -45,7 +45,7 @@ export function createFakeCloudServices({
   }
 
   function watchChanges(uid, entity, sinceMs, { onChange, onError }) {
-    async function deliver(listRecords) {
+    async function deliverRecords(listRecords) {
       await awaitLatency();
       if (!watchers.has(deliverAll)) return;
       try {
@@ -55,11 +55,11 @@ export function createFakeCloudServices({
         onError(error);
       }
     }
-    const deliverAll = () => deliver(() => server.listRecords(uid, entity, sinceMs));
+    const deliverAll = () => deliverRecords(() => server.listRecords(uid, entity, sinceMs));
     const removeWatcher = server.addWatcher({
       uid,
       entity,
-      onRecords: (records) => deliver(() => records),
+      onRecords: (records) => deliverRecords(() => records),
     });
 
     watchers.add(deliverAll);

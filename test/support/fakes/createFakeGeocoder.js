@@ -28,7 +28,7 @@ export function createFakeGeocoder({
   const deferredResponses = [];
   let isAvailable = true;
 
-  async function respond(defaultValue) {
+  async function createResponse(defaultValue) {
     if (!isAvailable) throw new AppError('geocoder/unavailable', 'The geocoder is unavailable.');
     if (deferredResponses.length === 0) return defaultValue;
 
@@ -37,8 +37,8 @@ export function createFakeGeocoder({
   }
 
   return {
-    searchAddress: jest.fn(() => respond(results)),
-    reverseGeocode: jest.fn(() => respond(address)),
+    searchAddress: jest.fn(() => createResponse(results)),
+    reverseGeocode: jest.fn(() => createResponse(address)),
 
     setAvailable(nextIsAvailable) {
       isAvailable = nextIsAvailable;

@@ -15,7 +15,7 @@ function clamp(value, min, max) {
   return Math.min(max, Math.max(min, value));
 }
 
-function project({ latitude, longitude }) {
+function projectPosition({ latitude, longitude }) {
   return unitProjection([longitude, clamp(latitude, -MAX_LATITUDE, MAX_LATITUDE)]);
 }
 
@@ -28,7 +28,7 @@ export function createViewport({ width, height }, padding = {}) {
 }
 
 export function toPoint(camera, viewport, position) {
-  const [x, y] = project(position);
+  const [x, y] = projectPosition(position);
   // The world repeats horizontally, so use the copy nearest to the camera.
   const offsetX = x - camera.x - Math.round(x - camera.x);
   return {
@@ -46,8 +46,8 @@ export function toPosition(camera, viewport, point) {
 
 export function fitCamera(region, viewport) {
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
-  const [x, top] = project({ latitude: latitude + latitudeDelta / 2, longitude });
-  const [, bottom] = project({ latitude: latitude - latitudeDelta / 2, longitude });
+  const [x, top] = projectPosition({ latitude: latitude + latitudeDelta / 2, longitude });
+  const [, bottom] = projectPosition({ latitude: latitude - latitudeDelta / 2, longitude });
   const worldSize = Math.min(
     (viewport.innerWidth * 360) / longitudeDelta,
     viewport.innerHeight / (bottom - top),

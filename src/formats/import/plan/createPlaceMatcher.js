@@ -59,7 +59,7 @@ export async function createPlaceMatcher(candidates, placeEntries, scheduler) {
     return isLive(place) && place.name === candidate.name;
   }
 
-  function listNamesakes(key, { name }) {
+  function listSameNamePlaces(key, { name }) {
     return (placesByKey.get(key) ?? []).filter(
       (place) => getNameKey(place.name) === getNameKey(name),
     );
@@ -68,7 +68,7 @@ export async function createPlaceMatcher(candidates, placeEntries, scheduler) {
   function findLivePlace(candidate) {
     const { position, address, exportedId } = candidate;
     if (isExportOf(getPlace(exportedId), candidate)) return getPlace(exportedId);
-    return listNamesakes(position ? getPositionKey(position) : address, candidate)[0];
+    return listSameNamePlaces(position ? getPositionKey(position) : address, candidate)[0];
   }
 
   /** Finds the place that was stored with only its address, as from Mapstr's CSV. */
@@ -82,7 +82,7 @@ export async function createPlaceMatcher(candidates, placeEntries, scheduler) {
       !hasLocation(place) ||
       computeDistanceKm(place, position) <= MAX_PIN_DISTANCE_KM;
     return [
-      ...listNamesakes(address, candidate).filter((place) => !hasLocation(place)),
+      ...listSameNamePlaces(address, candidate).filter((place) => !hasLocation(place)),
       ...[importedPlace].filter((place) => place && isNearby(place)),
     ].find(({ id }) => !matchedIds.has(id));
   }

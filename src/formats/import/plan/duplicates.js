@@ -44,7 +44,7 @@ function mergeCandidates(kept, duplicate) {
   }
 }
 
-async function mergeRepetitions(candidates, scheduler, report) {
+async function mergeRepetitions(candidates, scheduler, reportDuplicate) {
   // A list says more about a place than being starred does, so the list's theme wins.
   const isStarred = ({ origin }) => origin === 'takeoutStarred';
   const orderedCandidates = [
@@ -61,7 +61,7 @@ async function mergeRepetitions(candidates, scheduler, report) {
       return;
     }
     mergeCandidates(kept, candidate);
-    report('import/repeated', kept);
+    reportDuplicate('import/repeated', kept);
   });
   return candidateById;
 }
@@ -76,9 +76,10 @@ export async function removeDuplicates(candidates, placeEntries, scheduler) {
   const candidateById = new Map();
   const pinById = new Map();
   const duplicates = [];
-  const report = (code, { name, address }) => duplicates.push({ code, itemName: name || address });
+  const reportDuplicate = (code, { name, address }) =>
+    duplicates.push({ code, itemName: name || address });
 
-  const mergedCandidates = await mergeRepetitions(candidates, scheduler, report);
+  const mergedCandidates = await mergeRepetitions(candidates, scheduler, reportDuplicate);
   const matchPlace = await createPlaceMatcher(mergedCandidates.values(), placeEntries, scheduler);
 
   await scheduler.forEach(mergedCandidates, ([derivedId, candidate]) => {
@@ -86,13 +87,13 @@ export async function removeDuplicates(candidates, placeEntries, scheduler) {
     if (canImportOver(place)) {
       candidateById.set(id, candidate);
     } else if (!isLive(place)) {
-      report('import/deleted-before', candidate);
+      reportDuplicate('import/deleted-before', candidate);
     } else if (candidate.position && !hasLocation(place)) {
       const address = truncateText(candidate.address, LIMITS.addressLength);
       pinById.set(place.id, { id: place.id, ...candidate.position, address });
-      report('import/gains-location', candidate);
+      reportDuplicate('import/gains-location', candidate);
     } else {
-      report('import/already-present', candidate);
+      reportDuplicate('import/already-present', candidate);
     }
   });
   return { candidateById, pins: [...pinById.values()], duplicates };

@@ -5,7 +5,7 @@ import { deriveUsableId } from './deriveId';
 
 /**
  * Matches the columns that one theme's candidates fill to its fields by label, and plans a new
- * field for each other column while the theme has room.
+ * field for each other column while the theme is below its field limit.
  *
  * @param {object[]} fieldDefs The theme's stored fields, deleted ones included.
  * @returns {Promise<{newFields: object[], targetByColumn: Map<object, object>, notices: object[]}>}
@@ -27,9 +27,12 @@ export async function planFields(candidates, { themeId, fieldDefs, readColumn },
     // An earlier import created it, and the user has renamed it since.
     if (findFieldDef(id)) return findFieldDef(id);
 
-    const hasRoom = liveFields.length + newFields.length < LIMITS.fieldsPerTheme;
-    if (!hasRoom || label === '' || label.length > LIMITS.fieldLabelLength) {
-      notices.push({ code: hasRoom ? 'import/long-label' : 'import/field-limit', itemName: label });
+    const hasFieldCapacity = liveFields.length + newFields.length < LIMITS.fieldsPerTheme;
+    if (!hasFieldCapacity || label === '' || label.length > LIMITS.fieldLabelLength) {
+      notices.push({
+        code: hasFieldCapacity ? 'import/long-label' : 'import/field-limit',
+        itemName: label,
+      });
       return null;
     }
     const sortIndex = firstSortIndex + newFields.length;

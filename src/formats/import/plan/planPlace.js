@@ -7,7 +7,7 @@ import { formatLink } from '../descriptions';
 import { getListName } from './duplicates';
 
 /** Replaces line breaks, tabs and other control characters with a space. */
-export function joinLines(text) {
+export function replaceControlCharacters(text) {
   return text.replace(/[\0-\x1F][\s\0-\x1F]*/g, ' ').trim();
 }
 
@@ -19,8 +19,8 @@ function fitText(candidate, label, text, maxLength) {
 
 function getFullName({ name, address, position }) {
   return (
-    joinLines(name) ||
-    joinLines(address) ||
+    replaceControlCharacters(name) ||
+    replaceControlCharacters(address) ||
     (position ? formatCoordinates(position) : 'Unnamed place')
   );
 }

@@ -5,7 +5,7 @@ import { DEFAULT_THEME_ICON, suggestThemeColor } from '../../../domain/themeAppe
 import { truncateText } from '../../../domain/truncateText';
 import { deriveUsableId } from './deriveId';
 import { getListName } from './duplicates';
-import { joinLines } from './planPlace';
+import { replaceControlCharacters } from './planPlace';
 
 const ICON_PATTERNS = Object.entries({
   cafe: /caf[eé]|coffee|kaffee|\btea\b/i,
@@ -44,7 +44,10 @@ export async function planThemes(candidateById, themeEntries, scheduler) {
   let themeCount = liveThemes.length;
 
   function createGroup(listName, listColor) {
-    const name = truncateText(joinLines(listName) || 'Imported', LIMITS.themeNameLength);
+    const name = truncateText(
+      replaceControlCharacters(listName) || 'Imported',
+      LIMITS.themeNameLength,
+    );
     const key = getNameKey(name);
     const findTheme = (id) => themeEntries.get(id)?.theme;
     // The derived id also finds a theme that an earlier import created and the user has renamed.

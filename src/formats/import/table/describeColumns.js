@@ -32,8 +32,10 @@ function hasSwappedCoordinates(rows, { latitude, longitude }) {
   if (latitude === undefined) return false;
   const countLargeAngles = (index) =>
     rows.filter(({ cells }) => isLongitudeOnly(readAngle(cells[index]))).length;
-  const misfitCount = countLargeAngles(latitude);
-  return misfitCount > 1 && misfitCount * 2 > rows.length && countLargeAngles(longitude) === 0;
+  const outOfRangeCount = countLargeAngles(latitude);
+  return (
+    outOfRangeCount > 1 && outOfRangeCount * 2 > rows.length && countLargeAngles(longitude) === 0
+  );
 }
 
 function findFallbackNameIndex({ labels, rows }, freeIndexes, canUseAnyColumn) {
@@ -94,15 +96,15 @@ export function describeColumns(table, context, { ignoredRoles = [], canNameByAn
   if (dateOrder === 'ambiguous') delete indexByRole.savedAt;
 
   const roleIndexes = new Set(Object.values(indexByRole));
-  const pairIndexes = new Set();
-  labels.forEach(
-    (label, index) => !isOwnExport && isPositionLabel(label) && pairIndexes.add(index),
+  const columnIndexes = [...labels.keys()];
+  const pairIndexes = new Set(
+    isOwnExport ? [] : columnIndexes.filter((index) => isPositionLabel(labels[index])),
   );
 
   if (indexByRole.name === undefined) {
-    const freeIndexes = labels
-      .map((label, index) => index)
-      .filter((index) => !roleIndexes.has(index) && !pairIndexes.has(index));
+    const freeIndexes = columnIndexes.filter(
+      (index) => !roleIndexes.has(index) && !pairIndexes.has(index),
+    );
     indexByRole.name = findFallbackNameIndex(table, freeIndexes, canNameByAnyColumn);
     roleIndexes.add(indexByRole.name);
     if (indexByRole.name !== undefined) {
