@@ -1,22 +1,8 @@
-import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFirestoreEmulator as connectLiteFirestoreEmulator } from 'firebase/firestore/lite';
-import { connectFunctionsEmulator } from 'firebase/functions';
-
-import { emulators } from '../firebase.emulators.json';
 import { createCloudServices } from '../src/services/cloud/createCloudServices';
+import { EMULATOR_FIREBASE_CONFIG, connectEmulators } from './connectEmulators';
 import { FILE_MEDIA_STORE_OPTIONS, devSettingsStore } from './devSettingsStore';
 import { createTestIdentity } from './identity/createTestIdentity';
 import { createFileMediaStore } from './media/createFileMediaStore';
-
-const FIREBASE_CONFIG = { projectId: 'demo-pinfolio', apiKey: 'demo-key', appId: 'demo-app' };
-
-function connectEmulators({ auth, firestore, liteFirestore, functions }, host) {
-  connectAuthEmulator(auth, `http://${host}:${emulators.auth.port}`, { disableWarnings: true });
-  connectFirestoreEmulator(firestore, host, emulators.firestore.port);
-  connectLiteFirestoreEmulator(liteFirestore, host, emulators.firestore.port);
-  connectFunctionsEmulator(functions, host, emulators.functions.port);
-}
 
 function createSelectedIdentity(host) {
   const getIdentity = () =>
@@ -42,7 +28,7 @@ function createSelectedMediaStore({ files, clock }, firestoreMediaStore) {
  */
 export function createDevServices(deviceServices, { host, authPersistence }) {
   const cloudServices = createCloudServices({
-    firebaseConfig: FIREBASE_CONFIG,
+    firebaseConfig: EMULATOR_FIREBASE_CONFIG,
     files: deviceServices.files,
     languageTag: deviceServices.locale.languageTag,
     authPersistence,

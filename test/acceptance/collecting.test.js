@@ -2,15 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addPlace, addTheme, createTestApp, getCollection } from '../support/factories';
 import { createFakeLocation } from '../support/fakes/createFakeLocation';
+import { fireMapEvent } from '../support/mapView';
 import { openNewPlaceForm, openPlaceForm, openTheme } from '../support/navigation';
-import { enterText, flushUpdates, press, renderApp } from '../support/renderApp';
+import { enterText, press, renderApp } from '../support/renderApp';
 
 const PIN = { latitude: 38.7107, longitude: -9.1421 };
 
 async function dropPin(position) {
   await press('Search or drop a pin');
-  fireEvent(await screen.findByTestId('map-view'), 'longPress', position);
-  await flushUpdates();
+  await fireMapEvent('longPress', position);
   await press('Confirm location');
 }
 
@@ -57,9 +57,9 @@ test('3: a new place shows its stars, pin, photo and bold notes', async () => {
 });
 
 test('4: "example" in a link field blocks the save', async () => {
-  const arranged = await createTestApp();
-  await addPlace(arranged, await addTheme(arranged, { fields: { Website: 'link' } }));
-  const { app } = await renderApp(arranged.services);
+  const storedApp = await createTestApp();
+  await addPlace(storedApp, await addTheme(storedApp, { fields: { Website: 'link' } }));
+  const { app } = await renderApp(storedApp.services);
 
   await openPlaceForm('Cafés', 'Fábrica');
   await enterText('Website', 'example');

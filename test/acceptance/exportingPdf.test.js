@@ -2,8 +2,9 @@ import { waitFor } from '@testing-library/react-native';
 import { addPlace, addTheme, createTestApp } from '../support/factories';
 import { openPlace, openTheme } from '../support/navigation';
 import { createChromiumPrinter, inspectPdf } from '../support/pdf';
+import { attachPhoto } from '../support/photos';
 import { flushUpdates, press, renderApp } from '../support/renderApp';
-import { attachPhoto, readSharedFile } from '../support/sharing';
+import { readSharedFile } from '../support/sharing';
 
 test('7: Export PDF shares a PDF with the name, stars, photo and notes', async () => {
   const storedApp = await createTestApp();

@@ -32,9 +32,9 @@ async function collectAndSharePlace(services) {
 test('sign-in, sync, address search, sharing and import contact only Firebase', async () => {
   // Every HTTP and gRPC request in Node goes through this method.
   const connect = jest.spyOn(Socket.prototype, 'connect');
-  const arranged = await createTestApp(createEmulatorServices());
-  await addTheme(arranged);
-  const { app, services } = await renderApp(arranged.services);
+  const storedApp = await createTestApp(createEmulatorServices());
+  await addTheme(storedApp);
+  const { app, services } = await renderApp(storedApp.services);
 
   await press('Settings', 'tab');
   await press(/^Sign in with/);

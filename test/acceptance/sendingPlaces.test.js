@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addPlace, addTheme, createTestApp, getCollection } from '../support/factories';
 import { openPlace, openTheme } from '../support/navigation';
+import { attachPhoto } from '../support/photos';
 import { flushUpdates, press, renderApp } from '../support/renderApp';
-import { attachPhoto, readSharedFile } from '../support/sharing';
+import { readSharedFile } from '../support/sharing';
 
 async function sendPlaceFromAnotherInstall() {
   const sender = await createTestApp();

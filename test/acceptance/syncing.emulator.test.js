@@ -23,10 +23,10 @@ async function renderSyncedApp(services) {
 /** The tablet shows the theme "Cafés" with the place "Fábrica". The phone shows its themes. */
 async function renderTwoDevices(phonePorts) {
   const subject = randomUUID();
-  const arranged = await createTestApp(createEmulatorServices({ subject }));
-  await addPlace(arranged, await addTheme(arranged));
+  const storedApp = await createTestApp(createEmulatorServices({ subject }));
+  await addPlace(storedApp, await addTheme(storedApp));
 
-  const tablet = await renderSyncedApp(arranged.services);
+  const tablet = await renderSyncedApp(storedApp.services);
   await openTheme('Cafés');
   const phone = await renderSyncedApp(createEmulatorServices({ subject, ports: phonePorts }));
   return { phone, tablet };
@@ -45,7 +45,7 @@ test('5: a name edited on one device shows on the other', async () => {
 describe.each([
   ['the device reports it', ({ phone }, isOnline) => phone.services.network.setOnline(isOnline)],
   ['a proxy cuts it', ({ proxy }, isOnline) => proxy.setMode(isOnline ? 'forward' : 'reset')],
-])('6: when the connection is lost and %s', (description, setOnline) => {
+])('6: when the connection is lost and %s', (_, setOnline) => {
   test('a new place goes from offline through syncing to synced, and reaches the other device', async () => {
     const proxy = await startEmulatorProxy('firestore');
     const { phone, tablet } = await renderTwoDevices({ firestore: proxy.port });

@@ -13,7 +13,7 @@ function expectPosition(text, latitude, longitude) {
 }
 
 describe('parseLocationText', () => {
-  it.each([
+  test.each([
     ['50.27096, 87.70346', 50.27096, 87.70346],
     ['(50.27096, 87.70346)', 50.27096, 87.70346],
     [' -33.86 151.2\n', -33.86, 151.2],
@@ -33,7 +33,7 @@ describe('parseLocationText', () => {
     ['Lat: 48.85, Lng: 2.29', 48.85, 2.29],
   ])('reads the coordinates %j', expectPosition);
 
-  it.each([
+  test.each([
     ['geo:52.05538,-2.71518?z=9', 52.05538, -2.71518],
     ['geo:52.05538,-2.71518;u=35', 52.05538, -2.71518],
     ['geo:0,0?q=40.71274,-74.0059965(Name)', 40.71274, -74.0059965],
@@ -59,14 +59,14 @@ describe('parseLocationText', () => {
     ['maps.google.com/?q=48.8584,2.2945', 48.8584, 2.2945],
   ])('reads the pin of %j', expectPosition);
 
-  it.each([
+  test.each([
     ['https://www.google.com/maps/@48.85,2.29,15z', 48.85, 2.29],
     ['https://www.openstreetmap.org/#map=16/51.49/-0.13', 51.49, -0.13],
     ['https://osmand.net/map#12.5/52.4/13.2', 52.4, 13.2],
     ['https://maps.apple.com/frame?center=50.89,4.34', 50.89, 4.34],
   ])('reads the centre of the bare map view %j', expectPosition);
 
-  it.each([
+  test.each([
     'https://www.google.com/maps/place/Louvre/@48.85,2.29,12z',
     'https://maps.apple.com/?q=Pizza&sll=50.89,4.34',
     'https://www.openstreetmap.org/node/1#map=16/51.49/-0.13',
@@ -74,7 +74,7 @@ describe('parseLocationText', () => {
     expect(parseLocationText(text)).toBeNull();
   });
 
-  it.each([
+  test.each([
     '',
     '12 Rue de Rivoli',
     '12 34',
@@ -97,7 +97,7 @@ describe('parseLocationText', () => {
 });
 
 describe('hasShortMapLink', () => {
-  it.each([
+  test.each([
     'Louvre https://maps.app.goo.gl/abc',
     'goo.gl/maps/abc',
     'https://share.google/abc',
@@ -106,23 +106,23 @@ describe('hasShortMapLink', () => {
     expect(hasShortMapLink(text)).toBe(true);
   });
 
-  it('does not report a full link', () => {
+  test('does not report a full link', () => {
     expect(hasShortMapLink('https://maps.apple.com/?q=Louvre')).toBe(false);
   });
 });
 
 describe('hasMapLink', () => {
-  it('recognizes a link without coordinates', () => {
+  test('recognizes a link without coordinates', () => {
     expect(hasMapLink('http://maps.google.com/?cid=1')).toBe(true);
   });
 
-  it('does not report a web page', () => {
+  test('does not report a web page', () => {
     expect(hasMapLink('https://example.com/maps')).toBe(false);
   });
 });
 
 describe('getMapLinkName', () => {
-  it.each([
+  test.each([
     ['https://www.google.com/maps/place/Caf%C3%A9+%26+Co/data=!4m2', 'Café & Co'],
     ['http://maps.google.com/?q=東京駅&ftid=0x1:0x2', '東京駅'],
     ['https://maps.apple.com/?address=1%20Main%20St', '1 Main St'],
@@ -137,7 +137,7 @@ describe('getMapLinkName', () => {
 });
 
 describe('text copied from a message or a web page', () => {
-  it.each([
+  test.each([
     'Dropped pin\n48.8584, 2.2945',
     'GPS: 48.8584,2.2945.',
     '48.8584, 2.2945 (Eiffel Tower)',
@@ -150,7 +150,7 @@ describe('text copied from a message or a web page', () => {
     expect(parseLocationText(text)).toEqual({ latitude: 48.8584, longitude: 2.2945 });
   });
 
-  it.each([
+  test.each([
     'Routes of 12.5, 13.2 km',
     'From 48.8584, 2.2945 to 48.8606, 2.3376',
     'At 48.8584, 2.2945 W',

@@ -4,14 +4,14 @@ import { createManualClock } from '../support/fakes/createManualClock';
 const ITEMS = Array.from({ length: 100 }, (_, index) => index);
 
 describe('createTaskScheduler', () => {
-  it('runs quick work without a timer', async () => {
+  test('runs quick work without a timer', async () => {
     const visitItem = jest.fn();
     await createTaskScheduler(createManualClock()).forEach(ITEMS, visitItem);
 
     expect(visitItem).toHaveBeenCalledTimes(100);
   });
 
-  it('lets a timer run during slow work', async () => {
+  test('lets a timer run during slow work', async () => {
     const clock = createManualClock();
     const events = [];
     clock.setTimeout(() => events.push('timer'), 0);
@@ -25,7 +25,7 @@ describe('createTaskScheduler', () => {
     expect(events.indexOf('timer')).toBeLessThan(50);
   });
 
-  it('throws once its signal is aborted', async () => {
+  test('throws once its signal is aborted', async () => {
     const scheduler = createTaskScheduler(createManualClock(), { aborted: true });
 
     await expect(scheduler.yieldIfDue()).rejects.toMatchObject({ code: 'task/cancelled' });

@@ -1,5 +1,5 @@
 import { detectFileKind } from '../../src/formats/detectFileKind';
-import { createBackupBytes, createPopulatedApp } from '../support/backups';
+import { createBackupFile } from '../support/backups';
 import { createSpotFile } from '../support/createSpotFile';
 import { createZip } from '../support/createZip';
 import { createFakeFiles } from '../support/fakes/createFakeFiles';
@@ -10,10 +10,6 @@ async function detectKind(content, name = 'received') {
   const files = createFakeFiles();
   await files.writeBytes(URI, Buffer.from(await content));
   return detectFileKind(files, { uri: URI, name });
-}
-
-async function createBackupFile() {
-  return createBackupBytes((await createPopulatedApp()).app);
 }
 
 test('recognizes a backup whatever its name', async () => {

@@ -10,7 +10,7 @@ test.each([
   ['drops an unpaired surrogate', 'Caf\uD83D', 'Caf.pdf'],
   ['avoids a Windows device name', 'Aux', 'Aux_.pdf'],
   ['uses the fallback when nothing remains', '???', 'Place.pdf'],
-])('a file name %s', (_description, text, expectedName) => {
+])('a file name %s', (_, text, expectedName) => {
   expect(createFileName(text, 'pdf', 'Place')).toBe(expectedName);
 });
 

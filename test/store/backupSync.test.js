@@ -1,52 +1,45 @@
 import { deletePlaces } from '../../src/store/placeActions';
 import { turnOnSync } from '../../src/store/syncActions';
 import { createBackupBytes, populateApp, readPhotoBytes, restoreBytes } from '../support/backups';
-import { createFakeServices } from '../support/createFakeServices';
 import { getPlace } from '../support/factories';
-import { createFakeCloudServer } from '../support/fakes/createFakeCloudServer';
-import { createFakeCloudServices } from '../support/fakes/createFakeCloudServices';
-import { createFakeFiles } from '../support/fakes/createFakeFiles';
-import { createFakeIdentity } from '../support/fakes/createFakeIdentity';
-import { createManualClock } from '../support/fakes/createManualClock';
-import { editPlace, expectConvergence, launchApp } from '../support/sync/devices';
+import { createSimulation } from '../support/sync/createSimulation';
+import { editPlace, expectConvergence } from '../support/sync/devices';
 
 const SYNC_DURATION_MS = 60 * 1000;
-const PAST_RETENTION_MS = 31 * 24 * 60 * 60 * 1000;
 
 /** A synced phone that has made a backup, and an empty tablet that is signed out. */
 async function createScenario() {
-  const clock = createManualClock();
-  const server = createFakeCloudServer({ now: clock.now });
+  const { clock, skipDays, startSignedOutDevice } = createSimulation();
   const runSync = () => clock.advanceTime(SYNC_DURATION_MS);
-
-  function launchDevice() {
-    const files = createFakeFiles();
-    const identity = createFakeIdentity();
-    return launchApp(
-      createFakeServices({ clock, files, identity, ...createFakeCloudServices({ files, server }) }),
-    );
-  }
 
   async function signIn(app) {
     await turnOnSync(app);
     await runSync();
   }
 
-  const { app: phone, place } = await populateApp(await launchDevice());
+  const { app: phone, place } = await populateApp(await startSignedOutDevice());
   await signIn(phone);
   const bytes = await createBackupBytes(phone);
 
-  async function restore(app) {
+  async function restoreBackup(app) {
     await restoreBytes(app, bytes);
     await runSync();
   }
 
-  return { clock, phone, tablet: await launchDevice(), place, runSync, signIn, restore };
+  return {
+    skipDays,
+    phone,
+    tablet: await startSignedOutDevice(),
+    place,
+    runSync,
+    signIn,
+    restoreBackup,
+  };
 }
 
 describe.each([
-  ['sign-in before the restore', ['signIn', 'restore']],
-  ['sign-in after the restore', ['restore', 'signIn']],
+  ['sign-in before the restore', ['signIn', 'restoreBackup']],
+  ['sign-in after the restore', ['restoreBackup', 'signIn']],
 ])('with %s', (_, stepNames) => {
   async function restoreOnTablet(scenario) {
     await scenario.runSync();
@@ -69,11 +62,11 @@ describe.each([
 
   test('a purged place comes back with its value and photo', async () => {
     const scenario = await createScenario();
-    const { clock, phone, place, runSync, signIn } = scenario;
+    const { skipDays, phone, place, runSync, signIn } = scenario;
     const expectedBytes = await readPhotoBytes(phone, place);
     await deletePlaces(phone, [place.id]);
     await runSync();
-    clock.setTime(clock.now() + PAST_RETENTION_MS);
+    skipDays(31);
     await signIn(phone);
     await expect(readPhotoBytes(phone, place)).rejects.toThrow();
 

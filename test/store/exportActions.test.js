@@ -49,7 +49,7 @@ function pickContent({
 }
 
 describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) => {
-  it('imports back with its theme, rating, date and values', async () => {
+  test('imports back with its theme, rating, date and values', async () => {
     const values = {
       Terrace: false,
       Price: -2.5,
@@ -65,7 +65,7 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     expect(places.map(pickContent)).toEqual(listPlaces(app).map(pickContent));
   });
 
-  it('imports back with the same name, position and notes, whatever they hold', async () => {
+  test('imports back with the same name, position and notes, whatever they hold', async () => {
     const fragments = [
       ...`a é😀,;"'=+-@<>&\\\t\u2028`,
       '<br>',
@@ -96,7 +96,7 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     );
   });
 
-  it('keeps the types of two themes’ fields that share a label', async () => {
+  test('keeps the types of two themes’ fields that share a label', async () => {
     const { app } = await createAppWithPlace({ values: { Price: 3 } }, { Price: 'number' });
     const hotels = await addTheme(app, { name: 'Hotels', fields: { Price: 'text' } });
     await addPlace(app, hotels, { name: 'Ritz', ...POSITION, values: { Price: 'High' } });
@@ -105,14 +105,14 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     expect(places.map(({ values }) => values)).toEqual([{ Price: 3 }, { Price: 'High' }]);
   });
 
-  it('keeps numbers that a spreadsheet would leave open to doubt', async () => {
+  test('keeps numbers that a spreadsheet would leave open to doubt', async () => {
     const values = { Length: 1.234, Year: 1905 };
     const { app } = await createAppWithPlace({ values }, { Length: 'number', Year: 'number' });
 
     expect((await importExport(app, formatName)).place.values).toEqual(values);
   });
 
-  it('keeps a pin at latitude 0 and longitude 0', async () => {
+  test('keeps a pin at latitude 0 and longitude 0', async () => {
     const { app } = await createAppWithPlace({ latitude: 0, longitude: 0 });
 
     expect((await importExport(app, formatName)).place).toMatchObject({
@@ -121,7 +121,7 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     });
   });
 
-  it('keeps fields that are labelled like its own columns apart', async () => {
+  test('keeps fields that are labelled like its own columns apart', async () => {
     const values = { Comment: 'Quiet', Location: 'Upstairs', Notes: 'Old', GPS: '1.5, 2.5' };
     const fields = { Comment: 'text', Location: 'text', Notes: 'text', GPS: 'text' };
     const { app } = await createAppWithPlace({ values }, fields);
@@ -130,7 +130,7 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     expect(place).toMatchObject({ ...POSITION, notesMarkdown: '', address: null, values });
   });
 
-  it('adds nothing to the collection that it came from, even after an edit', async () => {
+  test('adds nothing to the collection that it came from, even after an edit', async () => {
     const { app, place } = await createAppWithPlace();
     const text = await exportText(app, formatName);
     await savePlace(app, { id: place.id, changes: { name: 'Renamed' } });
@@ -138,7 +138,7 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     expect((await importFiles({ export: text }, app)).addedCount).toBe(0);
   });
 
-  it('adds nothing to the collection that it came from after a pin was moved', async () => {
+  test('adds nothing to the collection that it came from after a pin was moved', async () => {
     const { app, place } = await createAppWithPlace();
     const text = await exportText(app, formatName);
     await savePlace(app, { id: place.id, changes: { latitude: 38.8 } });
@@ -146,13 +146,13 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     expect((await importFiles({ export: text }, app)).addedCount).toBe(0);
   });
 
-  it('keeps the id of a place, so that a later sync or restore does not double it', async () => {
+  test('keeps the id of a place, so that a later sync or restore does not double it', async () => {
     const { app, place } = await createAppWithPlace();
 
     expect((await importExport(app, formatName)).place.id).toBe(place.id);
   });
 
-  it('adds a place again that was deleted after the export', async () => {
+  test('adds a place again that was deleted after the export', async () => {
     const { app, place } = await createAppWithPlace();
     const text = await exportText(app, formatName);
     await deletePlaces(app, [place.id]);
@@ -160,7 +160,7 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
     expect((await importFiles({ export: text }, app)).addedCount).toBe(1);
   });
 
-  it('keeps two places with one name and position apart', async () => {
+  test('keeps two places with one name and position apart', async () => {
     const { app, theme } = await createAppWithPlace();
     await addPlace(app, theme, POSITION);
 
@@ -171,26 +171,26 @@ describe.each(['csv', 'geojson', 'gpx', 'kml'])('an export as %s', (formatName) 
 describe('a place without a location', () => {
   const NO_POSITION = { latitude: null, longitude: null };
 
-  it.each(['csv', 'geojson', 'kml'])('imports back from %s', async (formatName) => {
+  test.each(['csv', 'geojson', 'kml'])('imports back from %s', async (formatName) => {
     const { app } = await createAppWithPlace(NO_POSITION);
 
     expect((await importExport(app, formatName)).places).toMatchObject([NO_POSITION]);
   });
 
-  it('is not added again by an export of its own collection', async () => {
+  test('is not added again by an export of its own collection', async () => {
     const { app } = await createAppWithPlace(NO_POSITION);
 
     expect((await importExport(app, 'csv', app)).addedCount).toBe(0);
   });
 
-  it('gets the coordinates that were filled into its exported row', async () => {
+  test('gets the coordinates that were filled into its exported row', async () => {
     const { app } = await createAppWithPlace(NO_POSITION);
     const text = (await exportText(app, 'csv')).replace('Fábrica,,', 'Fábrica,1.5,2.5');
 
     expect((await importFiles({ export: text }, app)).places).toMatchObject([{ latitude: 1.5 }]);
   });
 
-  it('is left out of GPX', async () => {
+  test('is left out of GPX', async () => {
     const { app, theme } = await createAppWithPlace();
     await addPlace(app, theme, { name: 'Nowhere' });
 
@@ -199,14 +199,14 @@ describe('a place without a location', () => {
 });
 
 describe('writeExportFile', () => {
-  it('exports only the chosen theme', async () => {
+  test('exports only the chosen theme', async () => {
     const { app, theme } = await createAppWithPlace();
     await addPlace(app, await addTheme(app, { name: 'Hikes' }), { name: 'Summit' });
 
     expect(await exportText(app, 'csv', theme.id)).not.toContain('Summit');
   });
 
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\nsecond line'])(
+  test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\nsecond line'])(
     'keeps the CSV cell %j as text',
     async (text) => {
       const { app } = await createAppWithPlace({ notesMarkdown: text });
@@ -216,7 +216,7 @@ describe('writeExportFile', () => {
     },
   );
 
-  it('escapes markup in a KML description for apps that render it as HTML', async () => {
+  test('escapes markup in a KML description for apps that render it as HTML', async () => {
     const { app } = await createAppWithPlace({ notesMarkdown: '<img>' });
 
     expect(await exportText(app, 'kml')).toContain(
@@ -224,13 +224,13 @@ describe('writeExportFile', () => {
     );
   });
 
-  it('leaves out characters that XML cannot hold', async () => {
+  test('leaves out characters that XML cannot hold', async () => {
     const { app } = await createAppWithPlace({ notesMarkdown: 'a\u0001b' });
 
     expect(await exportText(app, 'gpx')).toContain('<desc>ab</desc>');
   });
 
-  it('refuses an empty collection', async () => {
+  test('refuses an empty collection', async () => {
     await expect(exportText(await createTestApp(), 'csv')).rejects.toMatchObject({
       code: 'export/no-places',
     });

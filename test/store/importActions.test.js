@@ -20,7 +20,7 @@ async function planLargeImport() {
 }
 
 describe('duplicates within an import', () => {
-  it.each([
+  test.each([
     ['one name and different positions', ['name,lat,lon', 'Shop,48.5,2.5', 'Shop,48.6,2.5']],
     ['different names one metre apart', ['name,lat,lon', 'A,48.5,2.5', 'B,48.500009,2.5']],
     [
@@ -28,11 +28,11 @@ describe('duplicates within an import', () => {
       ['name,address,link', 'Shop,Mall,http://a.example', 'Shop,Mall,http://b.example'],
     ],
     ['one name and different towns', ['name,town', 'Market,Porto', 'Market,Faro']],
-  ])('are not assumed for %s', async (description, lines) => {
+  ])('are not assumed for %s', async (_, lines) => {
     expect((await importCsv(...lines)).places).toHaveLength(2);
   });
 
-  it('become one place that keeps the details of both', async () => {
+  test('become one place that keeps the details of both', async () => {
     const { places } = await importCsv(
       'name,lat,lon,notes,seats',
       'A,1.5,2.5,One,4',
@@ -46,27 +46,27 @@ describe('duplicates within an import', () => {
 });
 
 describe('importing again', () => {
-  it('adds nothing', async () => {
+  test('adds nothing', async () => {
     const { app } = await importFiles(FILES);
     const { plan } = await importFiles(FILES, app);
 
     expect(plan).toMatchObject({ themes: [], duplicates: [{ code: 'import/already-present' }] });
   });
 
-  it('adds nothing after the file was renamed', async () => {
+  test('adds nothing after the file was renamed', async () => {
     const { app } = await importFiles({ 'a.csv': 'name\nAroma' });
 
     expect((await importFiles({ 'b.csv': 'name\nAroma' }, app)).addedCount).toBe(0);
   });
 
-  it('adds nothing after the place was edited', async () => {
+  test('adds nothing after the place was edited', async () => {
     const { app, place } = await importFiles(FILES);
     await savePlace(app, { id: place.id, changes: { name: 'Renamed', latitude: 1 } });
 
     expect((await importFiles(FILES, app)).places).toMatchObject([{ name: 'Renamed' }]);
   });
 
-  it('does not bring back a deleted place', async () => {
+  test('does not bring back a deleted place', async () => {
     const { app, place } = await importFiles(FILES);
     await deletePlaces(app, [place.id]);
     const { places, plan } = await importFiles(FILES, app);
@@ -75,7 +75,7 @@ describe('importing again', () => {
     expect(plan.duplicates).toMatchObject([{ code: 'import/deleted-before' }]);
   });
 
-  it('adds a place whose deletion has been purged', async () => {
+  test('adds a place whose deletion has been purged', async () => {
     const { app, place } = await importFiles(FILES);
     const { id, updatedAt, changeTag } = place;
     await app.database.transact((transaction) =>
@@ -85,7 +85,7 @@ describe('importing again', () => {
     expect((await importFiles(FILES, app)).places).toMatchObject([{ name: 'Aroma' }]);
   });
 
-  it('adds new rows to the theme that the user has renamed', async () => {
+  test('adds new rows to the theme that the user has renamed', async () => {
     const { app } = await importFiles(FILES);
     const [theme] = getCollection(app).themes;
     await saveTheme(app, { ...theme, name: 'Coffee' }, theme);
@@ -94,7 +94,7 @@ describe('importing again', () => {
     expect(places).toMatchObject([{ themeName: 'Coffee' }, { themeName: 'Coffee' }]);
   });
 
-  it('adds new rows to a new theme after the first was deleted', async () => {
+  test('adds new rows to a new theme after the first was deleted', async () => {
     const { app, place } = await importFiles(FILES);
     await deleteTheme(app, place.themeId);
     const { places } = await importFiles({ 'Cafés.csv': 'name\nBean' }, app);
@@ -102,7 +102,7 @@ describe('importing again', () => {
     expect(places).toMatchObject([{ name: 'Bean', themeName: 'Cafés' }]);
   });
 
-  it('does not add a place that the user entered by hand', async () => {
+  test('does not add a place that the user entered by hand', async () => {
     const app = await createTestApp();
     await addPlace(app, await addTheme(app), { name: 'AROMA', latitude: 48.5, longitude: 2.5 });
 
@@ -111,7 +111,7 @@ describe('importing again', () => {
 });
 
 describe('importing on a device that has not synced', () => {
-  it('derives the same ids on every device and in every release', async () => {
+  test('derives the same ids on every device and in every release', async () => {
     const { place } = await importFiles(FILES);
 
     expect([place.id, place.themeId, place.fieldValues[0].fieldId]).toEqual([
@@ -121,7 +121,7 @@ describe('importing on a device that has not synced', () => {
     ]);
   });
 
-  it('marks every record for upload', async () => {
+  test('marks every record for upload', async () => {
     const { app, place } = await importFiles(FILES);
 
     expect(app.database.getSnapshot().placeEntries.get(place.id).syncRecords).toMatchObject([
@@ -132,14 +132,14 @@ describe('importing on a device that has not synced', () => {
 });
 
 describe('undoImport', () => {
-  it('removes the places and their new theme', async () => {
+  test('removes the places and their new theme', async () => {
     const { app, undo } = await importFiles(FILES);
     await undo();
 
     expect(getCollection(app)).toMatchObject({ places: [], themes: [] });
   });
 
-  it("leaves the user's theme as it was", async () => {
+  test("leaves the user's theme as it was", async () => {
     const app = await createTestApp();
     await addPlace(app, await addTheme(app, { name: 'Cafés', fields: { Seats: 'number' } }));
     await (await importFiles(FILES, app)).undo();
@@ -150,7 +150,7 @@ describe('undoImport', () => {
     });
   });
 
-  it('keeps a new theme and field that the user has used since', async () => {
+  test('keeps a new theme and field that the user has used since', async () => {
     const { app, undo } = await importFiles(FILES);
     await addPlace(app, getCollection(app).themes[0], { values: { Wifi: false } });
     await undo();
@@ -158,7 +158,7 @@ describe('undoImport', () => {
     expect(listPlaces(app)).toMatchObject([{ name: 'Fábrica', values: { Wifi: false } }]);
   });
 
-  it('lets the file be imported again', async () => {
+  test('lets the file be imported again', async () => {
     const { app, undo } = await importFiles(FILES);
     await undo();
 
@@ -167,7 +167,7 @@ describe('undoImport', () => {
     ]);
   });
 
-  it('lets no value of the undone import come back', async () => {
+  test('lets no value of the undone import come back', async () => {
     const app = await createTestApp();
     await addTheme(app, { name: 'Cafés', fields: { Wifi: 'toggle' } });
     await (await importFiles(FILES, app)).undo();
@@ -178,7 +178,7 @@ describe('undoImport', () => {
 });
 
 describe('storeImport', () => {
-  it('writes each storage value once', async () => {
+  test('writes each storage value once', async () => {
     const { app, themes } = await planLargeImport();
     await storeImport(app, themes);
     const keys = app.services.keyValueStore.writes.flat().map(([key]) => key);
@@ -186,7 +186,7 @@ describe('storeImport', () => {
     expect(new Set(keys).size).toBe(keys.length);
   });
 
-  it('stops after the current chunk when it is cancelled', async () => {
+  test('stops after the current chunk when it is cancelled', async () => {
     const { app, themes } = await planLargeImport();
     const controller = new AbortController();
     const onProgress = jest.fn(() => controller.abort());
@@ -199,7 +199,7 @@ describe('storeImport', () => {
     expect(onProgress).toHaveBeenCalledTimes(1);
   });
 
-  it('stores the rest when it is repeated after a failure', async () => {
+  test('stores the rest when it is repeated after a failure', async () => {
     const { app, themes } = await planLargeImport();
     const { keyValueStore } = app.services;
     const onProgress = () => keyValueStore.setWriteFailure(true);

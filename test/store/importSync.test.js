@@ -25,7 +25,7 @@ async function importOnBothDevices(changeOnPhone) {
 }
 
 describe('the same file imported on two devices', () => {
-  it('makes one theme with one field and one place', async () => {
+  test('makes one theme with one field and one place', async () => {
     const { tablet } = await importOnBothDevices(async () => {});
     const { themes, places } = getCollection(tablet);
 
@@ -35,7 +35,7 @@ describe('the same file imported on two devices', () => {
     expect(places.filter(({ name }) => name === 'Anchor')).toHaveLength(1);
   });
 
-  it('keeps an edit, and raises no conflict', async () => {
+  test('keeps an edit, and raises no conflict', async () => {
     const { tablet, placeId } = await importOnBothDevices((app, id) =>
       editPlace(app, id, { rating: 5 }),
     );
@@ -43,19 +43,19 @@ describe('the same file imported on two devices', () => {
     expect(getPlace(tablet, placeId)).toMatchObject({ rating: 5, keptVersion: null });
   });
 
-  it('keeps a deletion', async () => {
+  test('keeps a deletion', async () => {
     const { tablet, placeId } = await importOnBothDevices((app, id) => deletePlaces(app, [id]));
 
     expect(getPlace(tablet, placeId)).toBeUndefined();
   });
 
-  it('keeps the second import when the first was undone', async () => {
+  test('keeps the second import when the first was undone', async () => {
     const { tablet } = await importOnBothDevices((app, id, { undo }) => undo());
 
     expect(listPlaces(tablet)[0]).toMatchObject(IMPORTED_PLACE);
   });
 
-  it('keeps the second import when the first has been purged', async () => {
+  test('keeps the second import when the first has been purged', async () => {
     const { tablet } = await importOnBothDevices(async (app, id, { simulation }) => {
       await deleteTheme(app, getPlace(app, id).themeId);
       await simulation.settle();
@@ -82,14 +82,14 @@ describe('an import that has synced', () => {
     await simulation.settle();
   });
 
-  it('is removed from the other device when it is undone', async () => {
+  test('is removed from the other device when it is undone', async () => {
     await result.undo();
     await simulation.settle();
 
     expect(getPlace(tablet, result.place.id)).toBeUndefined();
   });
 
-  it('is not purged for its old updatedAt', async () => {
+  test('is not purged for its old updatedAt', async () => {
     simulation.skipDays(31);
     await simulation.enterForeground(phone);
 

@@ -6,7 +6,8 @@ import { deleteTheme, saveTheme } from '../../src/store/themeActions';
 import { addPlace, addTheme, createTestApp } from '../support/factories';
 import { createJpegBytes } from '../support/fakes/createFakeImages';
 import { createChromiumPrinter, inspectPdf } from '../support/pdf';
-import { attachPhoto, readSharedFile } from '../support/sharing';
+import { attachPhoto } from '../support/photos';
+import { readSharedFile } from '../support/sharing';
 
 const LOCATION = { latitude: 38.7181, longitude: -9.1422, address: 'Rua Garrett 120, Lisbon' };
 

@@ -2,7 +2,8 @@ import { unzipSync, zipSync } from 'fflate';
 import { createBackup } from '../../src/store/backupActions';
 import { planRestore, restoreBackup } from '../../src/store/backupRestoreActions';
 import { addPlace, addTheme, createTestApp, getPlace } from './factories';
-import { attachPhoto } from './sharing';
+import { attachPhoto } from './photos';
+import { writePickedFile } from './writePickedFile';
 
 /** Returns an app with the theme Cafés and its place Fábrica, which has a value and a photo. */
 export async function createPopulatedApp(serviceOverrides) {
@@ -21,15 +22,18 @@ export async function createBackupBytes(app) {
   return app.services.files.readBytes(uri);
 }
 
-/** Puts `bytes` where a picked file would be, and returns its uri. */
-async function writePickedFile({ services: { files } }, bytes) {
-  const uri = files.getCacheUri('picked.zip');
-  await files.writeBytes(uri, bytes);
-  return uri;
+export async function createBackedUpApp() {
+  const populated = await createPopulatedApp();
+  return { ...populated, bytes: await createBackupBytes(populated.app) };
+}
+
+export async function createBackupFile() {
+  return (await createBackedUpApp()).bytes;
 }
 
 export async function restoreBytes(app, bytes, options) {
-  const plan = await planRestore(app, await writePickedFile(app, bytes));
+  const { uri } = await writePickedFile(app.services.files, { name: 'backup.zip', content: bytes });
+  const plan = await planRestore(app, uri);
   return { plan, ...(await restoreBackup(app, plan, options)) };
 }
 

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { readFieldValues } from '../../src/domain/fieldValues';
 import { loadCollection } from '../../src/store/collectionStore';
 import { createApp } from '../../src/store/createApp';
 import { savePlace } from '../../src/store/placeActions';
+import { selectFields } from '../../src/store/selectors';
 import { saveTheme } from '../../src/store/themeActions';
 import { createFakeServices } from './createFakeServices';
 
@@ -46,4 +48,18 @@ export async function addPlace(app, theme, { id = randomUUID(), values = {}, ...
     valueByFieldId: Object.fromEntries(fields.map((field) => [field.id, values[field.label]])),
   });
   return getPlace(app, id);
+}
+
+/** Maps each field label of the place's theme to the place's value, which is null if blank. */
+export function getValueByLabel(app, placeId) {
+  const { fieldValues, themeId } = getPlace(app, placeId);
+  const fields = readFieldValues(fieldValues, selectFields(getCollection(app), themeId));
+  return Object.fromEntries(fields.map(({ label, value }) => [label, value]));
+}
+
+/** Deletes `theme` and leaves its places, as a device that has not seen them does. */
+export function deleteThemeElsewhere({ database }, theme) {
+  return database.transact((transaction) =>
+    transaction.editRecord('theme', { id: theme.id, deleted: true }),
+  );
 }

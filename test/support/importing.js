@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { getErrorMessage } from '../../src/domain/errorMessages';
 import { readNonBlankValues } from '../../src/domain/fieldValues';
 import { planImport, storeImport, undoImport } from '../../src/store/importActions';
 import { addPins } from '../../src/store/pinActions';
 import { createTestApp, getCollection } from './factories';
+import { writePickedFile } from './writePickedFile';
 
 export const joinLines = (...lines) => lines.join('\n');
 
@@ -38,11 +37,9 @@ export function createGeoJson(...features) {
 /** Writes `{fileName: text or bytes}` to the app's files, and returns them as the picker would. */
 export function writeFiles({ services: { files } }, contentByName) {
   return Promise.all(
-    Object.entries(contentByName).map(async ([name, content]) => {
-      const uri = files.getCacheUri(`${randomUUID()}/${name}`);
-      await files.writeBytes(uri, Buffer.from(content));
-      return { uri, name };
-    }),
+    Object.entries(contentByName).map(([name, content]) =>
+      writePickedFile(files, { name, content }),
+    ),
   );
 }
 

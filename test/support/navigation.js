@@ -1,16 +1,16 @@
-import { press } from './renderApp';
+import { press, renderApp } from './renderApp';
 
-function startingWith(name) {
+function createLabelPattern(name) {
   return new RegExp(`^${name}, `);
 }
 
 export function openTheme(name) {
-  return press(startingWith(name));
+  return press(createLabelPattern(name));
 }
 
 /** Opens Place detail from a list that shows the place. */
 export function openPlace(name) {
-  return press(startingWith(name));
+  return press(createLabelPattern(name));
 }
 
 export async function openNewPlaceForm(themeName) {
@@ -27,4 +27,11 @@ export async function openPlaceForm(themeName, placeName) {
 export async function openThemeForm(themeName) {
   await press(`More actions for ${themeName}`);
   await press('Edit theme');
+}
+
+/** Renders the app like `renderApp`, and selects the tab `tabName`. */
+export async function renderTab(tabName, serviceOverrides) {
+  const view = await renderApp(serviceOverrides);
+  await press(tabName, 'tab');
+  return view;
 }

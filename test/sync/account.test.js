@@ -7,9 +7,9 @@ import {
 } from '../../src/store/syncActions';
 import { addPlace, addTheme, getCollection, getPlace } from '../support/factories';
 import { createFakeIdentity } from '../support/fakes/createFakeIdentity';
+import { attachPhoto } from '../support/photos';
 import { UID, createSimulation } from '../support/sync/createSimulation';
 import {
-  attachTestPhoto,
   editPlace,
   expectConvergence,
   getSyncState,
@@ -83,7 +83,7 @@ describe('when another account signs in', () => {
 
   beforeEach(async () => {
     ({ phone, place } = await simulation.startSyncedPair());
-    await attachTestPhoto(phone, place.id);
+    await attachPhoto(phone, place);
     await simulation.settle();
     await signOut(phone);
     await editPlace(phone, place.id, { rating: 5 });
@@ -132,7 +132,7 @@ describe('deleting cloud data', () => {
     const getMedia = jest
       .spyOn(phone.services.mediaStore, 'get')
       .mockRejectedValue(new Error('Failed'));
-    await attachTestPhoto(tablet, place.id);
+    await attachPhoto(tablet, place);
     await simulation.settle();
     return { phone, getMedia };
   }
@@ -181,10 +181,10 @@ describe('deleting cloud data', () => {
       'reconnect',
       (app) => simulation.setOnline(app, false).then(() => simulation.setOnline(app, true)),
     ],
-  ])('makes another device upload everything again on %s', async (description, triggerCheck) => {
+  ])('makes another device upload everything again on %s', async (_, triggerCheck) => {
     const phone = await simulation.startDevice();
     const place = await addPlace(phone, await addTheme(phone));
-    await attachTestPhoto(phone, place.id);
+    await attachPhoto(phone, place);
     await simulation.settle();
     simulation.server.deleteAccount(UID);
     const tablet = await simulation.startDevice();

@@ -8,13 +8,9 @@ import { deletePlaces, savePlace } from '../../src/store/placeActions';
 import { restorePlaces } from '../../src/store/restoreActions';
 import { deleteTheme, saveTheme } from '../../src/store/themeActions';
 import { addPlace, getCollection, getPlace } from '../support/factories';
+import { attachPhoto } from '../support/photos';
 import { createSimulation } from '../support/sync/createSimulation';
-import {
-  attachTestPhoto,
-  editPlace,
-  expectConvergence,
-  getPlaceEntry,
-} from '../support/sync/devices';
+import { editPlace, expectConvergence, getPlaceEntry } from '../support/sync/devices';
 
 let simulation;
 let phone;
@@ -105,14 +101,10 @@ describe('two edits of one place', () => {
   });
 
   test('the old photo remains when an edit wins over its replacement', async () => {
-    const oldPhoto = await attachTestPhoto(phone, place.id);
+    const oldPhoto = await attachPhoto(phone, place);
     await simulation.settle();
 
-    await actConcurrently(
-      phone,
-      () => attachTestPhoto(phone, place.id),
-      createRename(tablet, 'Later'),
-    );
+    await actConcurrently(phone, () => attachPhoto(phone, place), createRename(tablet, 'Later'));
 
     expect(getPlace(phone, place.id).photo).toMatchObject({
       id: oldPhoto.id,
@@ -141,7 +133,7 @@ describe('a deletion', () => {
   });
 
   test('is undone with values and photo on a device that never saw the place', async () => {
-    const photo = await attachTestPhoto(phone, place.id);
+    const photo = await attachPhoto(phone, place);
     await deleteOnPhone();
     await simulation.settle();
     const laptop = await simulation.startDevice();
@@ -194,7 +186,7 @@ describe('a draft', () => {
   test.each([
     ['saved', () => addPlace(tablet, theme, { id: draft.id })],
     ['discarded', () => discardDraft(tablet, draft)],
-  ])('ends on both devices once it is %s on one', async (description, endDraft) => {
+  ])('ends on both devices once it is %s on one', async (_, endDraft) => {
     await endDraft();
     await simulation.settle();
 
@@ -217,14 +209,14 @@ describe('a place restored from a backup', () => {
     backupRecord = getPlaceEntry(phone, place.id).place;
   });
 
-  const restore = (app) =>
+  const restoreBackupRecord = (app) =>
     app.database.transact((transaction) => transaction.restoreRecord('place', backupRecord));
 
   test('stays restored when sign-in came before', async () => {
     await deletePlaces(phone, [place.id]);
     await simulation.settle();
 
-    await restore(await simulation.startDevice());
+    await restoreBackupRecord(await simulation.startDevice());
     await simulation.settle();
 
     expect(getPlace(phone, place.id)).toBeDefined();
@@ -234,7 +226,7 @@ describe('a place restored from a backup', () => {
     await deletePlaces(phone, [place.id]);
     const laptop = await simulation.startSignedOutDevice();
 
-    await restore(laptop);
+    await restoreBackupRecord(laptop);
     await simulation.signIn(laptop);
 
     expect(getPlace(phone, place.id)).toBeDefined();
@@ -244,7 +236,7 @@ describe('a place restored from a backup', () => {
     await editPlace(phone, place.id, { name: 'Newer' });
     const laptop = await simulation.startSignedOutDevice();
 
-    await restore(laptop);
+    await restoreBackupRecord(laptop);
     await simulation.signIn(laptop);
 
     expect(getPlace(laptop, place.id)).toMatchObject({ name: 'Newer', keptVersion: null });
@@ -255,7 +247,7 @@ describe('a place restored from a backup', () => {
     await deletePlaces(phone, [place.id]);
     const laptop = await simulation.startSignedOutDevice();
 
-    await restore(laptop);
+    await restoreBackupRecord(laptop);
     await simulation.signIn(laptop);
 
     expect(getPlace(laptop, place.id).name).toBe('Newer');
@@ -263,7 +255,7 @@ describe('a place restored from a backup', () => {
 
   test('can be deleted by another device afterwards', async () => {
     const laptop = await simulation.startSignedOutDevice();
-    await restore(laptop);
+    await restoreBackupRecord(laptop);
     await simulation.signIn(laptop);
 
     await deletePlaces(phone, [place.id]);

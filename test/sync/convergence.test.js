@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import * as fc from 'fast-check';
 
 import { isNewerVersion } from '../../src/domain/versions';
@@ -8,7 +9,7 @@ import { restorePlaces } from '../../src/store/restoreActions';
 import { turnOnSync } from '../../src/store/syncActions';
 import { saveTheme } from '../../src/store/themeActions';
 import { getCollection, getPlace } from '../support/factories';
-import { DAY_MS, UID, createSimulation } from '../support/sync/createSimulation';
+import { UID, createSimulation } from '../support/sync/createSimulation';
 import {
   expectConvergence,
   getPlaceEntry,
@@ -20,7 +21,7 @@ import {
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 200);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_MS_PER_SCHEDULE = 3000;
-const YEAR_MS = 365 * DAY_MS;
+const YEAR_MS = 365 * millisecondsInDay;
 
 const formatId = (prefix, index) => `${prefix}-0000-4000-8000-${String(index).padStart(12, '0')}`;
 const PLACE_IDS = [0, 1, 2].map((index) => formatId(`a${index}000000`, index));

@@ -4,14 +4,9 @@ import { createFileMediaStore } from '../../dev/media/createFileMediaStore';
 import { saveDraft } from '../../src/store/draftActions';
 import { addPlace, addTheme, getPlace } from '../support/factories';
 import { createFakeFiles } from '../support/fakes/createFakeFiles';
+import { addTestPhoto, attachPhoto } from '../support/photos';
 import { UID, createSimulation } from '../support/sync/createSimulation';
-import {
-  addTestPhoto,
-  attachTestPhoto,
-  getSyncState,
-  listPhotoFiles,
-  readDocumentFile,
-} from '../support/sync/devices';
+import { getSyncState, listPhotoFiles, readDocumentFile } from '../support/sync/devices';
 
 let simulation;
 
@@ -22,7 +17,7 @@ beforeEach(() => {
 test('a photo and its thumbnail reach the other device', async () => {
   const { phone, tablet, place } = await simulation.startSyncedPair();
 
-  const { localUri, thumbnailUri } = await attachTestPhoto(phone, place.id);
+  const { localUri, thumbnailUri } = await attachPhoto(phone, place);
   await simulation.settle();
 
   expect(getPlace(tablet, place.id).photo).toMatchObject({ localUri, thumbnailUri });
@@ -34,7 +29,7 @@ test('a photo and its thumbnail reach the other device', async () => {
 test('the state of a photo on this device stays out of the cloud', async () => {
   const { phone, place } = await simulation.startSyncedPair();
 
-  const photo = await attachTestPhoto(phone, place.id);
+  const photo = await attachPhoto(phone, place);
   await simulation.settle();
 
   expect(Object.keys(simulation.server.findRecord(UID, 'photo', photo.id)).sort()).toEqual([
@@ -72,8 +67,7 @@ test('the photo of a draft reaches the other device', async () => {
 
 test('every thumbnail is downloaded before the full images', async () => {
   const { phone, theme } = await simulation.startSyncedPair();
-  for (let index = 0; index < 5; index += 1)
-    await attachTestPhoto(phone, (await addPlace(phone, theme)).id);
+  for (let index = 0; index < 5; index += 1) await attachPhoto(phone, await addPlace(phone, theme));
   await simulation.settle();
   const laptop = await simulation.startSignedOutDevice();
   const getMedia = jest.spyOn(laptop.services.mediaStore, 'get');
@@ -87,7 +81,7 @@ test('every thumbnail is downloaded before the full images', async () => {
 test('a failed download is retried', async () => {
   const { phone, tablet, place } = await simulation.startSyncedPair();
   jest.spyOn(tablet.services.mediaStore, 'get').mockRejectedValueOnce(new Error('Failed'));
-  await attachTestPhoto(phone, place.id);
+  await attachPhoto(phone, place);
   await simulation.settle();
   expect(getSyncState(tablet).status).toBe('syncing');
 
@@ -98,7 +92,7 @@ test('a failed download is retried', async () => {
 
 test('a photo whose bytes are not in the cloud does not keep a device syncing', async () => {
   const { phone, place } = await simulation.startSyncedPair();
-  await attachTestPhoto(phone, place.id);
+  await attachPhoto(phone, place);
   await simulation.settle();
   simulation.server.getMedia(UID).clear();
 
@@ -113,7 +107,7 @@ describe('with the file-system MediaStore', () => {
     const mediaStore = createFileMediaStore({ files, clock: simulation.clock, ...settings });
     const phone = await simulation.startDevice({ files, mediaStore });
     const { id } = await addPlace(phone, await addTheme(phone));
-    await attachTestPhoto(phone, id);
+    await attachPhoto(phone, { id });
     await simulation.settle();
     return { phone, mediaStore, getPhoto: (app = phone) => getPlace(app, id).photo };
   }

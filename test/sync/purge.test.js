@@ -1,11 +1,13 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { discardDraft, saveDraft } from '../../src/store/draftActions';
 import { deletePlaces } from '../../src/store/placeActions';
 import { restorePlaces, restoreTheme } from '../../src/store/restoreActions';
 import { deleteTheme, saveTheme } from '../../src/store/themeActions';
 import { addPlace, addTheme, getCollection, getPlace } from '../support/factories';
-import { DAY_MS, UID, createSimulation } from '../support/sync/createSimulation';
+import { attachPhoto } from '../support/photos';
+import { UID, createSimulation } from '../support/sync/createSimulation';
 import {
-  attachTestPhoto,
   editPlace,
   expectConvergence,
   getPlaceEntry,
@@ -40,7 +42,7 @@ describe('on a device that has never synced', () => {
     phone = await simulation.startSignedOutDevice();
     theme = await addTheme(phone, { fields: { Order: 'text' } });
     place = await addPlace(phone, theme, { values: { Order: 'Flat white' } });
-    await attachTestPhoto(phone, place.id);
+    await attachPhoto(phone, place);
   });
 
   test('a deleted place is intact after 29 days', async () => {
@@ -173,7 +175,7 @@ describe('with sync on', () => {
 
   beforeEach(async () => {
     ({ phone, tablet, place } = await simulation.startSyncedPair());
-    await attachTestPhoto(phone, place.id);
+    await attachPhoto(phone, place);
     await simulation.settle();
   });
 
@@ -195,7 +197,7 @@ describe('with sync on', () => {
     const listRecords = server.listRecords;
     // The pull comes after the heartbeat and before the purge.
     jest.spyOn(server, 'listRecords').mockImplementation((...parameters) => {
-      phone.services.clock.now = () => clock.now() + 365 * DAY_MS;
+      phone.services.clock.now = () => clock.now() + 365 * millisecondsInDay;
       return listRecords(...parameters);
     });
 
@@ -206,7 +208,7 @@ describe('with sync on', () => {
 
   test('a deletion made after the clock was set back still has its 30 days', async () => {
     await purgeAfterDays(phone, 60);
-    phone.services.clock.now = () => simulation.clock.now() - 365 * DAY_MS;
+    phone.services.clock.now = () => simulation.clock.now() - 365 * millisecondsInDay;
     await deletePlaces(phone, [place.id]);
 
     await purgeAfterDays(tablet, 29);
@@ -264,7 +266,7 @@ describe('with sync on', () => {
   }
 
   test('the photo of a kept version survives a purge on another device', async () => {
-    await loseEditOnTablet(() => attachTestPhoto(tablet, place.id));
+    await loseEditOnTablet(() => attachPhoto(tablet, place));
     await purgeAfterDays(phone, 0);
 
     await purgeAfterDays(phone, 30);

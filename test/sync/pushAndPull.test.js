@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { addManyPlaces } from '../support/addManyPlaces';
 import { addPlace, addTheme, getCollection, getPlace } from '../support/factories';
-import { DAY_MS, UID, createSimulation } from '../support/sync/createSimulation';
+import { UID, createSimulation } from '../support/sync/createSimulation';
 import {
   editPlace,
   expectConvergence,
@@ -178,7 +180,7 @@ test('changes that could not be stored are pulled again', async () => {
 test.each([365, -365])(
   'a clock that is off by %i days stamps edits with the time of the server',
   async (dayCount) => {
-    const phone = await simulation.startDevice({ clockOffsetMs: dayCount * DAY_MS });
+    const phone = await simulation.startDevice({ clockOffsetMs: dayCount * millisecondsInDay });
 
     const theme = await addTheme(phone);
 

@@ -56,7 +56,7 @@ test.each([
     { updatedAt: LATER },
     'replace',
   ],
-])('%s', (description, local, remote, expectedResolution) => {
+])('%s', (_, local, remote, expectedResolution) => {
   expect(getResolution(local, remote)).toBe(expectedResolution);
 });
 

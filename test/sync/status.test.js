@@ -199,11 +199,11 @@ describe('a record that the rules refuse', () => {
   test.each([
     ['a retry', (app) => retryRejectedRecords(app)],
     ['another edit', (app, place) => editPlace(app, place.id, { name: 'Accepted' })],
-  ])('is sent again after %s', async (description, act) => {
+  ])('is sent again after %s', async (_, triggerPush) => {
     const { phone, tablet, place } = await refuseEdit();
     simulation.server.refusedIds.clear();
 
-    await act(phone, place);
+    await triggerPush(phone, place);
     await simulation.settle();
 
     expectConvergence([phone, tablet]);

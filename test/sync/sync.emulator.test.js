@@ -5,9 +5,9 @@ import { deletePlaces } from '../../src/store/placeActions';
 import { deleteCloudData, turnOnSync } from '../../src/store/syncActions';
 import { addManyPlaces } from '../support/addManyPlaces';
 import { addPlace, addTheme, getCollection, getPlace } from '../support/factories';
+import { attachPhoto } from '../support/photos';
 import { createEmulatorServices, startEmulatorProxy } from '../support/sync/createEmulatorServices';
 import {
-  attachTestPhoto,
   editPlace,
   expectConvergence,
   getPlaceEntry,
@@ -45,7 +45,7 @@ test('every kind of record passes the rules and reaches a device that signs in l
   const phone = await startSignedOutDevice();
   const theme = await addTheme(phone, { fields: { 'Terrace?': 'toggle', Price: 'number' } });
   const place = await addPlace(phone, theme, { values: { 'Terrace?': true, Price: 2.5 } });
-  await attachTestPhoto(phone, place.id);
+  await attachPhoto(phone, place);
   await saveDraft(phone, { id: place.id, isNewPlace: false, photoId: null, formJson: '{}' });
   await addManyPlaces(phone, theme, 250);
   await signIn(phone);
@@ -60,7 +60,7 @@ test('a photo reaches the other device byte for byte', async () => {
   const [phone, tablet] = [await startDevice(), await startDevice()];
   const place = await addPlace(phone, await addTheme(phone));
 
-  const { localUri } = await attachTestPhoto(phone, place.id);
+  const { localUri } = await attachPhoto(phone, place);
   await waitForPlace(tablet, place.id, (view) => view?.photo?.localUri);
 
   expect(await readDocumentFile(tablet, localUri)).toEqual(await readDocumentFile(phone, localUri));
@@ -146,7 +146,7 @@ test('a deletion reaches the other device', async () => {
 test('after cloud data is deleted, signing in again uploads places and photos anew', async () => {
   const phone = await startDevice();
   const place = await addPlace(phone, await addTheme(phone));
-  const { localUri } = await attachTestPhoto(phone, place.id);
+  const { localUri } = await attachPhoto(phone, place);
   await waitForStatus(phone, 'synced');
 
   await deleteCloudData(phone);

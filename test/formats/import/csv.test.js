@@ -3,7 +3,7 @@ import { getRefusalMessage, importCsv, importFiles } from '../../support/importi
 const CAFE = { name: 'Café Krähe', latitude: 48.5, longitude: -2.25 };
 
 describe('a spreadsheet', () => {
-  it('fills each property from its column', async () => {
+  test('fills each property from its column', async () => {
     const { place } = await importCsv(
       'name,latitude,longitude,address,notes,rating,theme,created',
       'Café Krähe,48.5,-2.25,"1 High St, Leeds","Two\n**lines**",4,Cafés,2024-03-02T10:15:00Z',
@@ -20,13 +20,13 @@ describe('a spreadsheet', () => {
     });
   });
 
-  it('names the theme after the file when there is no theme column', async () => {
+  test('names the theme after the file when there is no theme column', async () => {
     const { place } = await importFiles({ 'Road trip (1).csv': 'Name\nDiner' });
 
     expect(place.themeName).toBe('Road trip');
   });
 
-  it.each([
+  test.each([
     ['semicolons and decimal commas', 'name;lat;lon\nCafé Krähe;48,5;-2,25'],
     ['quoted decimal commas', 'name,lat,lon\nCafé Krähe,"48,5","-2,25"'],
     ['tabs', 'name\tlat\tlon\nCafé Krähe\t48.5\t-2.25'],
@@ -52,33 +52,33 @@ describe('a spreadsheet', () => {
     ['a name column of another label', 'Restaurant,lat,lon\nCafé Krähe,48.5,-2.25'],
     ['a Markdown table', '| name | lat | lon |\n|---|---|---|\n| Café Krähe | 48.5 | -2.25 |'],
     ['a Markdown code fence', '```csv\nname,lat,lon\nCafé Krähe,48.5,-2.25\n```\n'],
-  ])('is read with %s', async (description, text) => {
+  ])('is read with %s', async (_, text) => {
     expect((await importCsv(text)).places).toMatchObject([CAFE]);
   });
 
-  it('keeps the commas of a single column', async () => {
+  test('keeps the commas of a single column', async () => {
     expect((await importCsv('Name', 'Louvre, Paris')).place.name).toBe('Louvre, Paris');
   });
 
-  it('names a row after its address when it has no name', async () => {
+  test('names a row after its address when it has no name', async () => {
     const { place } = await importCsv('address,terrace', '1 High St,yes');
 
     expect(place).toMatchObject({ name: '1 High St', values: { terrace: true } });
   });
 
-  it('skips a row that identifies no place', async () => {
+  test('skips a row that identifies no place', async () => {
     const { plan } = await importCsv('name,notes', 'Diner,', ',Remember the tickets');
 
     expect(plan.skipped).toEqual([{ code: 'import/no-name', itemName: 'Row 3 of Places.csv' }]);
   });
 
-  it('skips a row whose unquoted decimal commas shift its cells', async () => {
+  test('skips a row whose unquoted decimal commas shift its cells', async () => {
     const { plan } = await importCsv('name,lat,lon,address,notes', 'A,1.5,2.5,,', 'B,48,85,2,29,,');
 
     expect(plan.skipped).toEqual([{ code: 'import/extra-cells', itemName: 'Row 3: B' }]);
   });
 
-  it('skips such a row even when it omits its blank cells', async () => {
+  test('skips such a row even when it omits its blank cells', async () => {
     const { places } = await importCsv(
       'name,lat,lon,address,notes,rating',
       'A,1,2',
@@ -88,40 +88,40 @@ describe('a spreadsheet', () => {
     expect(places).toMatchObject([{ name: 'A' }]);
   });
 
-  it('skips a row of totals', async () => {
+  test('skips a row of totals', async () => {
     const { places } = await importCsv('name,price', 'A,2', 'B,3', 'Total,5');
 
     expect(places.map(({ name }) => name)).toEqual(['A', 'B']);
   });
 
-  it('keeps a place that is called Total', async () => {
+  test('keeps a place that is called Total', async () => {
     expect((await importCsv('name,price', 'A,2', 'B,3', 'Total,4')).places).toHaveLength(3);
   });
 
-  it('is not taken for a Takeout list because of a URL column', async () => {
+  test('is not taken for a Takeout list because of a URL column', async () => {
     const { place } = await importCsv('Title,Address,URL', 'Diner,1 High St,https://example.com');
 
     expect(place).toMatchObject({ address: '1 High St', values: { URL: 'https://example.com' } });
   });
 
-  it('is refused with the row of an unclosed quote', async () => {
+  test('is refused with the row of an unclosed quote', async () => {
     const text = 'name,notes\nA,fine\nB,"never closed\nC,lost';
 
     expect(await getRefusalMessage({ 'a.csv': text })).toContain('quotation mark in row 3');
   });
 
-  it('is refused without a header', async () => {
+  test('is refused without a header', async () => {
     expect(await getRefusalMessage({ 'a.csv': 'Diner,48.5,2.5' })).toContain('No column names');
   });
 });
 
 describe('coordinates that are no position', () => {
-  it.each([
+  test.each([
     ['out of range', '151.2', '-33.8'],
     ['without a decimal separator', '48858400', '2294500'],
     ['incomplete', '48.5', ''],
     ['in the wrong columns', '2.5 E', '48.5 N'],
-  ])('go to the notes when %s', async (description, latitude, longitude) => {
+  ])('go to the notes when %s', async (_, latitude, longitude) => {
     const { place, noticeCodes } = await importCsv('name,lat,lon', `A,${latitude},${longitude}`);
 
     expect(place).toMatchObject({
@@ -131,13 +131,13 @@ describe('coordinates that are no position', () => {
     expect(noticeCodes).toEqual(['import/invalid-position']);
   });
 
-  it('mean "unknown" when they are 0, 0', async () => {
+  test('mean "unknown" when they are 0, 0', async () => {
     expect((await importCsv('name,lat,lon', 'A,0,0')).place.latitude).toBeNull();
   });
 });
 
 describe('a rating', () => {
-  it.each(['4', '4.0', '4/5', '4 of 5', '8/10', '4 stars', '★★★★', '★★★★☆', '⭐️⭐️⭐️⭐️', '****'])(
+  test.each(['4', '4.0', '4/5', '4 of 5', '8/10', '4 stars', '★★★★', '★★★★☆', '⭐️⭐️⭐️⭐️', '****'])(
     'of %s is four stars',
     async (text) => {
       const { place } = await importCsv('name;rating', `A;${text}`);
@@ -146,19 +146,19 @@ describe('a rating', () => {
     },
   );
 
-  it('is rounded, and kept as written', async () => {
+  test('is rounded, and kept as written', async () => {
     const { place } = await importCsv('name;rating', 'A;4,6');
 
     expect(place).toMatchObject({ rating: 5, notesMarkdown: 'Rating: 4,6' });
   });
 
-  it.each(['7', 'great'])('of %s goes to the notes', async (text) => {
+  test.each(['7', 'great'])('of %s goes to the notes', async (text) => {
     const { places } = await importCsv('name,rating', `A,${text}`, 'B,3');
 
     expect(places).toMatchObject([{ rating: 0, notesMarkdown: `Rating: ${text}` }, { rating: 3 }]);
   });
 
-  it('becomes a field when its column scores out of ten', async () => {
+  test('becomes a field when its column scores out of ten', async () => {
     const { place } = await importCsv('name,rating', 'A,4', 'B,9', 'C,8');
 
     expect(place).toMatchObject({ rating: 0, values: { rating: 4 } });
@@ -166,7 +166,7 @@ describe('a rating', () => {
 });
 
 describe('an address in several columns', () => {
-  it('is joined', async () => {
+  test('is joined', async () => {
     const { place } = await importCsv(
       'Name,Street,City,Country',
       'Luce,Largo Isarco 2,Milano,Italy',
@@ -175,13 +175,13 @@ describe('an address in several columns', () => {
     expect(place.address).toBe('Largo Isarco 2, Milano, Italy');
   });
 
-  it('stays as it is when it names its town already', async () => {
+  test('stays as it is when it names its town already', async () => {
     const { place } = await importCsv('Name,Address,City', 'Luce,Largo Isarco 2 Milano,milano');
 
     expect(place.address).toBe('Largo Isarco 2 Milano');
   });
 
-  it('tells apart two branches in streets of one name', async () => {
+  test('tells apart two branches in streets of one name', async () => {
     const { places } = await importCsv(
       'Name,Street,City',
       'Costa,High St,Bath',

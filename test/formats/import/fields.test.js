@@ -9,7 +9,7 @@ async function importColumn(label, texts) {
 }
 
 describe('an extra column', () => {
-  it.each([
+  test.each([
     ['toggles', ['Yes', 'no', 'TRUE'], [true, false, true]],
     ['numbers', ['12', '-3.5'], [12, -3.5]],
     ['decimal commas', ['4,50', '1,250'], [4.5, 1.25]],
@@ -19,32 +19,32 @@ describe('an extra column', () => {
     ['day-first dates', ['01/02/2024', '25/03/24'], ['2024-02-01', '2024-03-25']],
     ['month-first dates', ['1/2/2024', '3/25/2024'], ['2024-01-02', '2024-03-25']],
     ['dotted and named dates', ['01.02.2024', 'Mar 3, 2024'], ['2024-02-01', '2024-03-03']],
-  ])('becomes a field of %s', async (description, texts, expectedValues) => {
+  ])('becomes a field of %s', async (_, texts, expectedValues) => {
     expect(await importColumn('Extra', texts)).toEqual(expectedValues);
   });
 
-  it.each([
+  test.each([
     ['a thousand or a fraction', ['1,250', '3']],
     ['leading zeros', ['01067', '10115']],
     ['mixed values', ['12', 'free']],
     ['dates of either order', ['01/02/2024', '03/04/2024']],
     ['a day that does not exist', ['2024-02-30']],
     ['a time of day', ['2024-02-01 18:30']],
-  ])('stays text when it holds %s', async (description, texts) => {
+  ])('stays text when it holds %s', async (_, texts) => {
     expect(await importColumn('Extra', texts)).toEqual(texts);
   });
 
-  it('stays text when its label names a code', async () => {
+  test('stays text when its label names a code', async () => {
     expect(await importColumn('Postcode', ['75003'])).toEqual(['75003']);
   });
 
-  it('is reported when its dates are ambiguous', async () => {
+  test('is reported when its dates are ambiguous', async () => {
     const { plan } = await importCsv('name,created', 'A,01/02/2024');
 
     expect(plan.notices).toEqual([{ code: 'import/ambiguous-dates', itemName: 'created' }]);
   });
 
-  it('goes to the notes past the field limit', async () => {
+  test('goes to the notes past the field limit', async () => {
     const labels = Array.from({ length: LIMITS.fieldsPerTheme + 1 }, (_, index) => `F${index}`);
     const { place, noticeCodes } = await importCsv(`name,${labels}`, `A,${labels.map(() => 'v')}`);
 
@@ -53,13 +53,13 @@ describe('an extra column', () => {
     expect(noticeCodes).toEqual(['import/field-limit']);
   });
 
-  it('goes to the notes when its label is too long', async () => {
+  test('goes to the notes when its label is too long', async () => {
     const label = 'L'.repeat(LIMITS.fieldLabelLength + 1);
 
     expect((await importCsv(`name,${label}`, 'A,v')).place.notesMarkdown).toBe(`${label}: v`);
   });
 
-  it('goes to the notes when its label is repeated', async () => {
+  test('goes to the notes when its label is repeated', async () => {
     const { place } = await importCsv('name,Tip,tip', 'A,first,second');
 
     expect(place).toMatchObject({ values: { Tip: 'first' }, notesMarkdown: 'tip: second' });
@@ -73,13 +73,13 @@ describe('a theme that exists', () => {
     return importFiles({ 'CAFÉS.csv': text }, app);
   }
 
-  it('is matched by name, whatever the case', async () => {
+  test('is matched by name, whatever the case', async () => {
     const { app } = await importIntoCafes('name\nA');
 
     expect(getCollection(app).themes).toMatchObject([{ name: 'Cafés' }]);
   });
 
-  it('fills its own field and gains the others', async () => {
+  test('fills its own field and gains the others', async () => {
     const { app, place } = await importIntoCafes('name,Wifi,seats\nA,yes,12');
 
     expect(place.values).toEqual({ Seats: 12, Wifi: true });
@@ -89,7 +89,7 @@ describe('a theme that exists', () => {
     ]);
   });
 
-  it('gets a value that does not fit its field in the notes', async () => {
+  test('gets a value that does not fit its field in the notes', async () => {
     const { place } = await importIntoCafes('name,seats\nA,plenty');
 
     expect(place.notesMarkdown).toBe('seats: plenty');
@@ -97,7 +97,7 @@ describe('a theme that exists', () => {
 });
 
 describe('overlong text', () => {
-  it.each([
+  test.each([
     ['name', 'Name', LIMITS.placeNameLength],
     ['address', 'Address', LIMITS.addressLength],
     ['themeName', 'List', LIMITS.themeNameLength],
@@ -115,13 +115,13 @@ describe('overlong text', () => {
     expect(place.notesMarkdown).toBe(`${label}: ${text}`);
   });
 
-  it('in a value goes to the notes', async () => {
+  test('in a value goes to the notes', async () => {
     const text = 'v'.repeat(LIMITS.valueLength + 1);
 
     expect((await importCsv('name,Tip', `A,${text}`)).place.notesMarkdown).toBe(`Tip: ${text}`);
   });
 
-  it('in the notes is reported', async () => {
+  test('in the notes is reported', async () => {
     const { plan } = await importCsv('name,notes', `A,${'n'.repeat(LIMITS.notesLength + 1)}`);
 
     expect(plan.notices).toEqual([{ code: 'import/long-notes', itemName: 'A' }]);

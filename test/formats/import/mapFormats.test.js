@@ -15,7 +15,7 @@ const importGpx = (body) => importFiles({ 'favorites.gpx': createGpx(body) });
 const createNetworkLink = (href) => `<NetworkLink><Link><href>${href}</href></Link></NetworkLink>`;
 
 describe('KML', () => {
-  it("makes themes of folders, and of the map's name for an untitled layer", async () => {
+  test("makes themes of folders, and of the map's name for an untitled layer", async () => {
     const { places } = await importKml(
       `<name>Trip</name><Folder><name>Food</name>${createPlacemark('A')}</Folder>` +
         `<Folder><name>Untitled layer</name>${createPlacemark('B')}</Folder>`,
@@ -27,13 +27,13 @@ describe('KML', () => {
     ]);
   });
 
-  it('gives a place with an address and no location', async () => {
+  test('gives a place with an address and no location', async () => {
     const { places } = await importKml(createPlacemark('X', '<address>Tunis</address>'));
 
     expect(places).toMatchObject([{ name: 'X', address: 'Tunis', latitude: null }]);
   });
 
-  it('makes fields of ExtendedData, whatever their names', async () => {
+  test('makes fields of ExtendedData, whatever their names', async () => {
     const data =
       '<Data name="name"><value>Owner</value></Data><Data name="icon"><value>7</value></Data>';
     const { place } = await importKml(createPlacemark('A', `<ExtendedData>${data}</ExtendedData>`));
@@ -41,7 +41,7 @@ describe('KML', () => {
     expect(place).toMatchObject({ name: 'A', values: { name: 'Owner', icon: 7 } });
   });
 
-  it('turns an HTML description into Markdown, and its pictures into links', async () => {
+  test('turns an HTML description into Markdown, and its pictures into links', async () => {
     const html =
       '<img src="https://example.com/a.jpg"><br><b>Fish</b> &amp; chips<script>run()</script>';
     const { place } = await importKml(
@@ -51,7 +51,7 @@ describe('KML', () => {
     expect(place.notesMarkdown).toBe('[Photo](https://example.com/a.jpg)\n**Fish** & chips');
   });
 
-  it('leaves a plain description as it is', async () => {
+  test('leaves a plain description as it is', async () => {
     const { place } = await importKml(
       createPlacemark('A', '<description>I &lt;3 it\n2*3</description>'),
     );
@@ -59,13 +59,13 @@ describe('KML', () => {
     expect(place.notesMarkdown).toBe('I <3 it\n2*3');
   });
 
-  it('skips and names lines', async () => {
+  test('skips and names lines', async () => {
     const { plan } = await importKml(createPlacemark('Walk', LINE) + createPlacemark('A'));
 
     expect(plan.skipped).toEqual([{ code: 'import/shape', itemName: 'Walk' }]);
   });
 
-  it('does not pin coordinates that have decimal commas', async () => {
+  test('does not pin coordinates that have decimal commas', async () => {
     const { place } = await importKml(
       createPlacemark('A', '<Point><coordinates>2,35,48,85</coordinates></Point>'),
     );
@@ -73,7 +73,7 @@ describe('KML', () => {
     expect(place).toMatchObject({ latitude: null, notesMarkdown: 'Coordinates: 2,35,48,85' });
   });
 
-  it('is read despite leading spaces and a bare ampersand', async () => {
+  test('is read despite leading spaces and a bare ampersand', async () => {
     const { place } = await importFiles({
       'a.kml': `  \n${createKml(createPlacemark('Fish & Chips'))}`,
     });
@@ -81,7 +81,7 @@ describe('KML', () => {
     expect(place.name).toBe('Fish & Chips');
   });
 
-  it('is read from every entry of a KMZ whose doc.kml only links to them', async () => {
+  test('is read from every entry of a KMZ whose doc.kml only links to them', async () => {
     const bytes = await createZip({
       'doc.kml': createKml(createNetworkLink('files/a.kml') + createNetworkLink('files/b.kml')),
       'files/a.kml': createKml(createPlacemark('A')),
@@ -93,7 +93,7 @@ describe('KML', () => {
     expect(plan.skipped).toEqual([]);
   });
 
-  it('is refused when a KMZ holds only a remote link', async () => {
+  test('is refused when a KMZ holds only a remote link', async () => {
     const bytes = await createZip({
       'doc.kml': createKml(createNetworkLink('https://example.com/kml')),
     });
@@ -107,7 +107,7 @@ describe('KML', () => {
 describe('GPX', () => {
   const WAYPOINT = '<wpt lat="48.5" lon="2.5"><name>Hut</name></wpt>';
 
-  it("is read with OsmAnd's group, colour and address", async () => {
+  test("is read with OsmAnd's group, colour and address", async () => {
     const { app, place } = await importGpx(
       '<wpt lat="48.5" lon="2.5"><time>2024-01-02T03:04:05Z</time><name>Hut</name><type>Hikes</type>' +
         '<extensions><osmand:address>1 Pass Rd</osmand:address></extensions></wpt>' +
@@ -122,7 +122,7 @@ describe('GPX', () => {
     expect(getCollection(app).themes).toMatchObject([{ name: 'Hikes', color: '#10c0f0' }]);
   });
 
-  it('takes notes from both desc and cmt', async () => {
+  test('takes notes from both desc and cmt', async () => {
     const { place } = await importGpx(
       '<wpt lat="1" lon="1"><name>A</name><cmt>Two</cmt><desc>One</desc></wpt>',
     );
@@ -130,13 +130,13 @@ describe('GPX', () => {
     expect(place.notesMarkdown).toBe('One\n\nTwo');
   });
 
-  it('takes no track points for places', async () => {
+  test('takes no track points for places', async () => {
     const track = '<trk><trkseg><trkpt lat="1" lon="1"/><trkpt lat="2" lon="2"/></trkseg></trk>';
 
     expect((await importGpx(track + WAYPOINT)).places).toMatchObject([{ name: 'Hut' }]);
   });
 
-  it('keeps each waypoint with its own position when one is unreadable', async () => {
+  test('keeps each waypoint with its own position when one is unreadable', async () => {
     const { places } = await importGpx(
       '<wpt lat="?x" lon=""><name>A</name></wpt><wpt lat="48,5" lon="2,5"><name>B</name></wpt>',
     );
@@ -144,13 +144,13 @@ describe('GPX', () => {
     expect(places).toMatchObject([{ latitude: null }, { latitude: 48.5, longitude: 2.5 }]);
   });
 
-  it('is read from a file named .kml', async () => {
+  test('is read from a file named .kml', async () => {
     expect((await importFiles({ 'a.kml': createGpx(WAYPOINT) })).place.name).toBe('Hut');
   });
 });
 
 describe('GeoJSON', () => {
-  it('makes typed fields of properties, but not of styles', async () => {
+  test('makes typed fields of properties, but not of styles', async () => {
     const properties = {
       name: 'A',
       seats: 1.234,
@@ -164,16 +164,16 @@ describe('GeoJSON', () => {
     expect(place.values).toEqual({ seats: 1.234, open: true, 'contact web': 'http://a.example' });
   });
 
-  it.each([
+  test.each([
     ['Mapstr', { name: 'A', icon: 'bar', tags: ['late'], seats: 4 }],
     ['Takeout', { title: 'A', google_maps_url: 'http://maps.google.com/?cid=1', seats: 4 }],
-  ])('keeps the properties of a file that only resembles %s', async (description, properties) => {
+  ])('keeps the properties of a file that only resembles %s', async (_, properties) => {
     const { place } = await importFiles({ 'a.json': createGeoJson([[2.5, 48.5], properties]) });
 
     expect(place).toMatchObject({ name: 'A', values: { seats: 4 } });
   });
 
-  it('does not pin projected coordinates', async () => {
+  test('does not pin projected coordinates', async () => {
     const { place } = await importFiles({
       'a.json': createGeoJson([[255422, 6250868], { name: 'A' }]),
     });
@@ -181,7 +181,7 @@ describe('GeoJSON', () => {
     expect(place.latitude).toBeNull();
   });
 
-  it('skips malformed features and keeps the others', async () => {
+  test('skips malformed features and keeps the others', async () => {
     const features = [
       null,
       7,
@@ -202,11 +202,11 @@ describe('a My Maps layer that came from a spreadsheet', () => {
     'a.kml': createKml(`<Folder><name>Bars.csv</name>${createPlacemark('A', body)}</Folder>`),
   };
 
-  it('is named without the file extension', async () => {
+  test('is named without the file extension', async () => {
     expect((await importFiles(files)).place.themeName).toBe('Bars');
   });
 
-  it('gets no field that repeats the address', async () => {
+  test('gets no field that repeats the address', async () => {
     expect((await importFiles(files)).place.values).toEqual({});
   });
 });

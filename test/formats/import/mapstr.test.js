@@ -17,19 +17,19 @@ const CSV = joinLines(
 );
 
 describe('Mapstr', () => {
-  it('has its first tag as the theme, and the others in the notes', async () => {
+  test('has its first tag as the theme, and the others in the notes', async () => {
     const { place } = await importFiles({ 'mapstr.geojson': GEOJSON });
 
     expect(place).toMatchObject({ themeName: 'Bar / pub', notesMarkdown: 'Tags: To try' });
   });
 
-  it("gives the theme its tag's colour", async () => {
+  test("gives the theme its tag's colour", async () => {
     const { app } = await importFiles({ 'mapstr.geojson': GEOJSON });
 
     expect(getCollection(app).themes[0].color).toBe('#30dbad');
   });
 
-  it("has its GeoJSON's positions joined to its CSV's details", async () => {
+  test("has its GeoJSON's positions joined to its CSV's details", async () => {
     const bytes = await createZip({ 'mapstr/mapstr.geojson': GEOJSON, 'mapstr/mapstr.csv': CSV });
     const { places } = await importFiles({ 'mapstr.zip': bytes });
 
@@ -43,7 +43,7 @@ describe('Mapstr', () => {
     ]);
   });
 
-  it('has its CSV alone reported as lacking locations', async () => {
+  test('has its CSV alone reported as lacking locations', async () => {
     const { noticeCodes } = await importFiles({ 'mapstr.csv': CSV });
 
     expect(noticeCodes).toEqual(['import/mapstr-csv-only']);
@@ -61,24 +61,24 @@ describe("Mapstr's GeoJSON imported after its CSV", () => {
   const importGeoJson = async (content = GEOJSON) =>
     (await importFiles({ 'mapstr.geojson': content }, app)).places;
 
-  it('gives the places their positions', async () => {
+  test('gives the places their positions', async () => {
     expect(await importGeoJson()).toMatchObject([{ id: place.id, latitude: 48.5, rating: 4 }]);
   });
 
-  it('leaves a place alone that the user has renamed and pinned nearby', async () => {
+  test('leaves a place alone that the user has renamed and pinned nearby', async () => {
     const changes = { name: 'The Anchor', latitude: 48.501, longitude: 2.5 };
     await savePlace(app, { id: place.id, changes });
 
     expect(await importGeoJson()).toMatchObject([changes]);
   });
 
-  it('does not bring back a deleted place', async () => {
+  test('does not bring back a deleted place', async () => {
     await deletePlaces(app, [place.id]);
 
     expect(await importGeoJson()).toEqual([]);
   });
 
-  it('adds a second branch at the same address', async () => {
+  test('adds a second branch at the same address', async () => {
     const properties = { name: 'Anchor', address: '1 Quay', tags: TAGS };
     const content = createGeoJson([[2.5, 48.5], properties], [[2.501, 48.5], properties]);
 

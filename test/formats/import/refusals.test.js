@@ -13,7 +13,7 @@ const CSV = 'name\nCafé';
 afterEach(() => jest.restoreAllMocks());
 
 describe('a file that yields no places', () => {
-  it.each([
+  test.each([
     ['UTF-16 with a byte order mark', Buffer.from(`\uFEFF${CSV}`, 'utf16le'), 'UTF-16'],
     ['UTF-16 without one', Buffer.from(CSV, 'utf16le'), 'UTF-16'],
     ['Windows-1252', Buffer.from(CSV, 'latin1'), 'Windows-1252'],
@@ -33,11 +33,11 @@ describe('a file that yields no places', () => {
       ),
       'Lines, tracks and areas',
     ],
-  ])('is refused with its cause when it is %s', async (description, content, expectedText) => {
+  ])('is refused with its cause when it is %s', async (_, content, expectedText) => {
     expect(await getRefusalMessage({ file: content })).toContain(expectedText);
   });
 
-  it.each([
+  test.each([
     ['xl/workbook.xml', 'Save the sheet as CSV'],
     ['place.json', 'single place'],
     ['pinfolio-backup.json', 'Pinfolio backup'],
@@ -47,13 +47,13 @@ describe('a file that yields no places', () => {
     );
   });
 
-  it('is explained when it is a KMB file', async () => {
+  test('is explained when it is a KMB file', async () => {
     expect(await getRefusalMessage({ 'list.kmb': Buffer.from([9, 0, 0, 0, 1, 2]) })).toContain(
       'KMZ or GPX',
     );
   });
 
-  it('is listed as skipped beside a readable file', async () => {
+  test('is listed as skipped beside a readable file', async () => {
     const { places, plan } = await importFiles({ 'a.csv': CSV, 'b.pdf': '%PDF-1.7' });
 
     expect(places).toHaveLength(1);
@@ -62,13 +62,13 @@ describe('a file that yields no places', () => {
 });
 
 describe('a limit', () => {
-  it('refuses a file of more than 50 MB', async () => {
+  test('refuses a file of more than 50 MB', async () => {
     const content = Buffer.alloc(IMPORT_LIMITS.fileBytes + 1);
 
     expect(await getRefusalMessage({ 'a.csv': content })).toContain('larger than 50 MB');
   });
 
-  it('counts inflated bytes across all archives', async () => {
+  test('counts inflated bytes across all archives', async () => {
     jest.replaceProperty(IMPORT_LIMITS, 'inflatedBytes', 1000);
     const bytes = await createZip({ 'a.csv': CSV.padEnd(600, '\n') });
 
@@ -77,13 +77,13 @@ describe('a limit', () => {
     );
   });
 
-  it('refuses more places than the collection can hold', async () => {
+  test('refuses more places than the collection can hold', async () => {
     jest.replaceProperty(LIMITS, 'placeCount', 1);
 
     expect(await getRefusalMessage({ 'a.csv': 'name\nA\nB' })).toContain('up to 50,000 places');
   });
 
-  it('refuses more themes than the collection can hold', async () => {
+  test('refuses more themes than the collection can hold', async () => {
     jest.replaceProperty(LIMITS, 'themeCount', 1);
 
     expect(await getRefusalMessage({ 'a.csv': 'name,theme\nA,One\nB,Two' })).toContain(

@@ -28,7 +28,7 @@ describe('Saved Places.json', () => {
     themeName: 'Saved Places',
   };
 
-  it('is read in the old shape', async () => {
+  test('is read in the old shape', async () => {
     const { place } = await importStarred([2.5, 48.5], {
       'Google Maps URL': CID_LINK,
       Title: 'Bakery',
@@ -39,7 +39,7 @@ describe('Saved Places.json', () => {
     expect(place).toMatchObject(BAKERY);
   });
 
-  it('is read in the new shape', async () => {
+  test('is read in the new shape', async () => {
     const { place } = await importStarred([2.5, 48.5], {
       date: '2018-10-27T14:14:02Z',
       google_maps_url: CID_LINK,
@@ -49,7 +49,7 @@ describe('Saved Places.json', () => {
     expect(place).toMatchObject(BAKERY);
   });
 
-  it('pins a feature at [0, 0] where its link points', async () => {
+  test('pins a feature at [0, 0] where its link points', async () => {
     const { place } = await importStarred([0, 0], {
       google_maps_url: 'http://maps.google.com/?q=48.8584,2.2945',
     });
@@ -57,7 +57,7 @@ describe('Saved Places.json', () => {
     expect(place).toMatchObject({ latitude: 48.8584, longitude: 2.2945 });
   });
 
-  it('gives no location to a feature at [0, 0] whose link has none', async () => {
+  test('gives no location to a feature at [0, 0] whose link has none', async () => {
     const { place } = await importStarred([0, 0], {
       google_maps_url: 'http://maps.google.com/?cid=1',
     });
@@ -65,7 +65,7 @@ describe('Saved Places.json', () => {
     expect(place).toMatchObject({ latitude: null, longitude: null });
   });
 
-  it('names a feature after the text in its link', async () => {
+  test('names a feature after the text in its link', async () => {
     const { place } = await importStarred([0, 0], {
       google_maps_url: 'http://maps.google.com/?q=Café du Port&ftid=0x1:0x2',
     });
@@ -73,7 +73,7 @@ describe('Saved Places.json', () => {
     expect(place.name).toBe('Café du Port');
   });
 
-  it("does not take Google's comment for a note", async () => {
+  test("does not take Google's comment for a note", async () => {
     const { place } = await importStarred([0, 0], {
       google_maps_url: CID_LINK,
       Comment: UNKNOWN_COMMENT,
@@ -84,7 +84,7 @@ describe('Saved Places.json', () => {
 });
 
 describe('a Takeout list', () => {
-  it('gives a place without a location, with its link kept', async () => {
+  test('gives a place without a location, with its link kept', async () => {
     const { place } = await importCsv(
       HEADER,
       ',,,,',
@@ -98,31 +98,31 @@ describe('a Takeout list', () => {
     });
   });
 
-  it('pins a dropped pin', async () => {
+  test('pins a dropped pin', async () => {
     const { place } = await importCsv(HEADER, ',,"https://www.google.com/maps/search/35.5,139.5"');
 
     expect(place).toMatchObject({ latitude: 35.5, longitude: 139.5 });
   });
 
-  it('is read under a description and a translated header', async () => {
+  test('is read under a description and a translated header', async () => {
     const { places } = await importCsv('"Paris, 2024"', '', 'Tytuł,Notatka,URL', `Bakery,,${LINK}`);
 
     expect(places).toMatchObject([{ name: 'Bakery' }]);
   });
 
-  it('skips saved web pages', async () => {
+  test('skips saved web pages', async () => {
     const { plan } = await importCsv(HEADER, `Bakery,,${LINK}`, 'Recipe,,https://example.com/rye');
 
     expect(plan.skipped).toEqual([{ code: 'import/web-page', itemName: 'Recipe' }]);
   });
 
-  it('keeps two branches with one name and different links', async () => {
+  test('keeps two branches with one name and different links', async () => {
     const { places } = await importCsv(HEADER, `Bakery,,${LINK}`, `Bakery,,${LINK.slice(0, -1)}e`);
 
     expect(places).toHaveLength(2);
   });
 
-  it("makes one place of a link in two lists, with the other list's name in its notes", async () => {
+  test("makes one place of a link in two lists, with the other list's name in its notes", async () => {
     const text = joinLines(HEADER, `Bakery,,${LINK}`);
     const { places } = await importFiles({ 'Paris.csv': text, 'Breakfast.csv': text });
 
@@ -149,19 +149,19 @@ describe('a Takeout archive', () => {
     return importFiles({ 'takeout.zip': bytes });
   }
 
-  it('locates a list entry that is also starred', async () => {
+  test('locates a list entry that is also starred', async () => {
     const { places } = await importArchive();
 
     expect(places).toMatchObject([{ name: 'Bakery', themeName: 'Paris', latitude: 48.5 }]);
   });
 
-  it('says that it leaves out Home and Work', async () => {
+  test('says that it leaves out Home and Work', async () => {
     const { plan } = await importArchive();
 
     expect(plan.skipped).toMatchObject([{ code: 'import/labeled-places' }]);
   });
 
-  it('is not needed for Home and Work to be refused', async () => {
+  test('is not needed for Home and Work to be refused', async () => {
     expect(await getRefusalMessage({ 'Labeled places.json': LABELED_PLACES })).toContain(
       'home and work',
     );

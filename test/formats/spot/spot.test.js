@@ -54,7 +54,7 @@ describe('ordinary variations', () => {
       },
     ],
     ['backslash paths', { 'Fábrica\\place.json': JSON_TEXT, 'Fábrica\\photo.jpg': PHOTO_BYTES }],
-  ])('%s can be read', async (_description, entries) => {
+  ])('%s can be read', async (_, entries) => {
     const spot = await readSpot(await createZip(entries));
 
     expect(spot).toMatchObject({ place: { name: 'Fábrica' }, photoBytes: PHOTO_BYTES });
@@ -134,7 +134,7 @@ describe('bad files', () => {
       'an object as a value',
       () => createSpotFile({ place: { values: [{ label: 'A', value: {} }] } }),
     ],
-  ])('%s is unreadable', async (_description, createBytes) => {
+  ])('%s is unreadable', async (_, createBytes) => {
     await expect(readSpot(await createBytes())).rejects.toMatchObject({ code: 'spot/unreadable' });
   });
 

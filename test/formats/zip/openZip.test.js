@@ -4,19 +4,19 @@ import { createZip } from '../../support/createZip';
 const LIMITS = { maxInflatedBytes: 1000 };
 
 describe('openZip', () => {
-  it('lists files without directories and macOS metadata', async () => {
+  test('lists files without directories and macOS metadata', async () => {
     const bytes = await createZip({ 'a/b.csv': 'x', '__MACOSX/a/._b.csv': 'y', '.DS_Store': 'z' });
 
     expect((await openZip(bytes, LIMITS)).paths).toEqual(['a/b.csv']);
   });
 
-  it('inflates an entry', async () => {
+  test('inflates an entry', async () => {
     const zip = await openZip(await createZip({ 'a.txt': 'Café' }), LIMITS);
 
     expect(new TextDecoder().decode(await zip.readEntry('a.txt'))).toBe('Café');
   });
 
-  it('counts inflated bytes across entries', async () => {
+  test('counts inflated bytes across entries', async () => {
     const bytes = await createZip({ a: 'a'.repeat(600), b: 'b'.repeat(600) });
     const zip = await openZip(bytes, LIMITS);
     await zip.readEntry('a');
@@ -24,7 +24,7 @@ describe('openZip', () => {
     await expect(zip.readEntry('b')).rejects.toMatchObject({ code: 'zip/too-large' });
   });
 
-  it('applies the limit of one read', async () => {
+  test('applies the limit of one read', async () => {
     const zip = await openZip(await createZip({ a: 'a'.repeat(11) }), LIMITS);
 
     await expect(zip.readEntry('a', { maxBytes: 10 })).rejects.toMatchObject({
@@ -32,7 +32,7 @@ describe('openZip', () => {
     });
   });
 
-  it('ignores the size that the archive declares', async () => {
+  test('ignores the size that the archive declares', async () => {
     const bytes = await createZip({ a: 'a'.repeat(100000) });
     const centralHeaderOffset = Buffer.from(bytes).indexOf('PK\x01\x02');
     new DataView(bytes.buffer).setUint32(centralHeaderOffset + 24, 10, true);
@@ -41,7 +41,7 @@ describe('openZip', () => {
     await expect(zip.readEntry('a')).rejects.toMatchObject({ code: 'zip/too-large' });
   });
 
-  it('rejects a truncated archive', async () => {
+  test('rejects a truncated archive', async () => {
     const bytes = await createZip({ a: 'text' });
 
     await expect(openZip(bytes.slice(0, 40), LIMITS)).rejects.toMatchObject({
@@ -49,7 +49,7 @@ describe('openZip', () => {
     });
   });
 
-  it('rejects a path that the archive lacks', async () => {
+  test('rejects a path that the archive lacks', async () => {
     const zip = await openZip(await createZip({ a: 'text' }), LIMITS);
 
     await expect(zip.readEntry('b')).rejects.toMatchObject({ code: 'zip/unreadable' });
@@ -57,11 +57,11 @@ describe('openZip', () => {
 });
 
 describe('isZip', () => {
-  it('accepts an archive', async () => {
+  test('accepts an archive', async () => {
     expect(isZip(await createZip({ a: 'text' }))).toBe(true);
   });
 
-  it('rejects text that starts with "PK"', () => {
+  test('rejects text that starts with "PK"', () => {
     expect(isZip(new TextEncoder().encode('PK,name'))).toBe(false);
   });
 });

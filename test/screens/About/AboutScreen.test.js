@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/navigation';
+import { press } from '../../support/renderApp';
 
 async function openAbout() {
-  const view = await renderApp();
-  await press('Settings', 'tab');
+  const view = await renderTab('Settings');
   await press('About Pinfolio');
   return view;
 }

@@ -1,13 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import * as clustering from '../../../src/domain/clustering';
 import { containsPosition, getRegionAround } from '../../../src/domain/regions';
 import { deletePlaces } from '../../../src/store/placeActions';
-import { addManyPlaces } from '../../support/addManyPlaces';
-import { addPlace, addTheme, createTestApp, getCollection } from '../../support/factories';
+import {
+  addPlace,
+  addTheme,
+  createTestApp,
+  deleteThemeElsewhere,
+  getCollection,
+} from '../../support/factories';
 import { createFakeLocation } from '../../support/fakes/createFakeLocation';
 import { createFakeViews } from '../../support/fakes/createFakeViews';
-import { enterText, flushUpdates, press, renderApp } from '../../support/renderApp';
+import { fireMapEvent, getLastRequestedRegion, getMarkerLabels } from '../../support/mapView';
+import { renderTab } from '../../support/navigation';
+import { enterText, press } from '../../support/renderApp';
 
 const LISBON = { latitude: 38.71, longitude: -9.14 };
 const PORTO = { latitude: 41.15, longitude: -8.61 };
@@ -25,24 +32,8 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function openMap(serviceOverrides) {
-  const view = await renderApp({ ...storedApp.services, ...serviceOverrides });
-  await press('Map', 'tab');
-  return view;
-}
-
-function fireMapEvent(name, value) {
-  fireEvent(screen.getByTestId('map-view'), name, value);
-  return flushUpdates();
-}
-
-function getMarkerLabels() {
-  const { markers } = screen.getByTestId('map-view').props;
-  return markers.map(({ accessibilityLabel }) => accessibilityLabel).sort();
-}
-
-function getLastRequestedRegion() {
-  return storedApp.services.views.mapHandle.animateToRegion.mock.lastCall?.[0];
+function openMap(serviceOverrides) {
+  return renderTab('Map', { ...storedApp.services, ...serviceOverrides });
 }
 
 describe('with pins in two themes', () => {
@@ -90,7 +81,7 @@ describe('with pins in two themes', () => {
 
     await press('Hikes, 1 pinned place');
 
-    expect(getLastRequestedRegion()).toEqual(getRegionAround(MADRID));
+    expect(getLastRequestedRegion(storedApp)).toEqual(getRegionAround(MADRID));
   });
 
   test('stays in the browsed area when the chosen theme has a pin there', async () => {
@@ -99,7 +90,7 @@ describe('with pins in two themes', () => {
 
     await press('Cafés, 2 pinned places');
 
-    expect(getLastRequestedRegion()).toBeUndefined();
+    expect(getLastRequestedRegion(storedApp)).toBeUndefined();
   });
 
   test('fits all pins on request', async () => {
@@ -107,7 +98,7 @@ describe('with pins in two themes', () => {
 
     await press('Fit all pins');
 
-    const region = getLastRequestedRegion();
+    const region = getLastRequestedRegion(storedApp);
     expect([LISBON, PORTO, MADRID].every((city) => containsPosition(region, city))).toBe(true);
   });
 
@@ -128,7 +119,7 @@ describe('with pins in two themes', () => {
     await press('Fábrica, Cafés');
 
     const { longitudeDelta } = region;
-    expect(getLastRequestedRegion()).toMatchObject({ ...LISBON, longitudeDelta });
+    expect(getLastRequestedRegion(storedApp)).toMatchObject({ ...LISBON, longitudeDelta });
   });
 
   test('dismisses the callout on a tap on the map', async () => {
@@ -150,9 +141,7 @@ describe('with pins in two themes', () => {
   });
 
   test('lists the places of a theme that was deleted elsewhere under Unsorted', async () => {
-    await storedApp.database.transact((transaction) =>
-      transaction.editRecord('theme', { id: hikes.id, deleted: true }),
-    );
+    await deleteThemeElsewhere(storedApp, hikes);
     await openMap();
 
     await press('Unsorted, 1 pinned place');
@@ -194,76 +183,13 @@ describe('with pins in two themes', () => {
   });
 });
 
-describe('clusters', () => {
-  beforeEach(async () => {
-    await addPlace(storedApp, cafes, { name: 'Fábrica', ...LISBON });
-    await addPlace(storedApp, hikes, { name: 'Retiro', ...MADRID });
-  });
-
-  test('a tap zooms in until the places are apart', async () => {
-    await addPlace(storedApp, cafes, { name: 'Nicola', ...LISBON, latitude: 38.714 });
-    await openMap();
-
-    await press('Group of 2 places');
-    await fireMapEvent('regionChangeComplete', getLastRequestedRegion());
-
-    expect(getMarkerLabels()).toEqual(['Fábrica, Cafés', 'Nicola, Cafés']);
-  });
-
-  test('a ring shows the share of each theme', async () => {
-    await addPlace(storedApp, hikes, { name: 'Castle steps', ...LISBON });
-    await addPlace(storedApp, hikes, { name: 'River walk', ...LISBON });
-    await openMap();
-
-    const { markers } = screen.getByTestId('map-view').props;
-    const cluster = markers.find(({ id }) => id.startsWith('cluster'));
-    expect(cluster.element.props.segments).toEqual([
-      { color: hikes.color, count: 2 },
-      { color: cafes.color, count: 1 },
-    ]);
-  });
-
-  test('a tap lists the places that share one position', async () => {
-    await addPlace(storedApp, cafes, { name: 'Upstairs', ...LISBON });
-    await openMap();
-
-    await press('Group of 2 places');
-
-    expect(screen.getByText('2 places here')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Upstairs/ })).toBeOnTheScreen();
-  });
-
-  test('a list of 500 places at one position mounts at most 40 rows', async () => {
-    await addManyPlaces(storedApp, cafes, 500, () => ({ name: 'Stall', ...PORTO }));
-    await openMap();
-
-    await press('Group of 500 places');
-
-    expect(screen.getAllByText('Stall').length).toBeLessThanOrEqual(40);
-  });
-
-  test('10,000 places mount at most 150 markers at any zoom', async () => {
-    await addManyPlaces(storedApp, cafes, 10000, (index) => ({
-      latitude: LISBON.latitude + (Math.floor(index / 100) - 50) / 200,
-      longitude: LISBON.longitude + ((index % 100) - 50) / 200,
-    }));
-    await openMap();
-
-    for (const span of [120, 10, 0.3, 0.1, 0.04, 0.01]) {
-      await fireMapEvent('regionChangeComplete', getRegionAround(LISBON, span));
-
-      expect(screen.getAllByTestId(/^map-marker-/).length).toBeLessThanOrEqual(150);
-    }
-  });
-});
-
 describe('locating the device', () => {
   test('asks for permission and moves to the position', async () => {
     await openMap({ location: createFakeLocation({ position: PORTO }) });
 
     await press('Show my location');
 
-    expect(getLastRequestedRegion()).toEqual(getRegionAround(PORTO));
+    expect(getLastRequestedRegion(storedApp)).toEqual(getRegionAround(PORTO));
   });
 
   test('offers the system settings when permission is denied', async () => {
@@ -297,7 +223,7 @@ describe('states', () => {
 
     await act(() => addPlace(app, cafes, sydney));
 
-    expect(containsPosition(getLastRequestedRegion(), sydney)).toBe(true);
+    expect(containsPosition(getLastRequestedRegion(storedApp), sydney)).toBe(true);
   });
 
   test('leads from a theme without pins back to all pins', async () => {

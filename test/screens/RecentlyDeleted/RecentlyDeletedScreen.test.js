@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { deletePlaces } from '../../../src/store/placeActions';
 import { deleteTheme } from '../../../src/store/themeActions';
 import { createPopulatedApp } from '../../support/backups';
 import { addPlace, getCollection, getPlace } from '../../support/factories';
 import { createManualClock } from '../../support/fakes/createManualClock';
-import { press, renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/navigation';
+import { press } from '../../support/renderApp';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-async function openRecentlyDeleted(arrangedApp) {
-  const view = await renderApp(arrangedApp.services);
-  await press('Settings', 'tab');
+async function openRecentlyDeleted(storedApp) {
+  const view = await renderTab('Settings', storedApp.services);
   await press('Recently deleted');
   return view;
 }
@@ -18,9 +17,9 @@ async function openRecentlyDeleted(arrangedApp) {
 async function openDaysAfterDeletion(dayCount) {
   const clock = createManualClock();
   const { app, place } = await createPopulatedApp({ clock });
-  clock.setTime(clock.now() + DAY_MS);
+  clock.setTime(clock.now() + millisecondsInDay);
   await deletePlaces(app, [place.id]);
-  clock.setTime(clock.now() + dayCount * DAY_MS);
+  clock.setTime(clock.now() + dayCount * millisecondsInDay);
   return { ...(await openRecentlyDeleted(app)), place };
 }
 
@@ -65,7 +64,7 @@ test('lists the latest deletion first', async () => {
   const { app, theme, place } = await createPopulatedApp({ clock });
   const laterPlace = await addPlace(app, theme, { name: 'Majestic' });
   await deletePlaces(app, [place.id]);
-  clock.setTime(clock.now() + DAY_MS);
+  clock.setTime(clock.now() + millisecondsInDay);
   await deletePlaces(app, [laterPlace.id]);
 
   await openRecentlyDeleted(app);

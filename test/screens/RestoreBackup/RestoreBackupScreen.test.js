@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   corruptBytesAt,
   createBackupBytes,
+  createBackupFile,
   createPopulatedApp,
   editBackupJson,
   readPhotoBytes,
@@ -15,10 +16,6 @@ async function pickBackup(content, serviceOverrides) {
   await press('Settings', 'tab');
   await press('Restore a backup');
   return view;
-}
-
-async function createBackupFile() {
-  return createBackupBytes((await createPopulatedApp()).app);
 }
 
 test('previews the changes without making them', async () => {

@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import * as folding from '../../../src/domain/search/foldText';
 import { addManyPlaces } from '../../support/addManyPlaces';
-import { addPlace, addTheme, createTestApp } from '../../support/factories';
+import { addPlace, addTheme, createTestApp, deleteThemeElsewhere } from '../../support/factories';
 import { createFakeLocation } from '../../support/fakes/createFakeLocation';
 import { createManualClock } from '../../support/fakes/createManualClock';
+import { renderTab } from '../../support/navigation';
 import { enterText, press, renderApp } from '../../support/renderApp';
 
 const SEARCH_LABEL = 'Search your places';
@@ -22,10 +23,8 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-async function openSearch(serviceOverrides) {
-  const view = await renderApp({ ...storedApp.services, ...serviceOverrides });
-  await press('Search', 'tab');
-  return view;
+function openSearch(serviceOverrides) {
+  return renderTab('Search', { ...storedApp.services, ...serviceOverrides });
 }
 
 function getRowNames() {
@@ -122,9 +121,7 @@ describe('with places in two themes', () => {
   });
 
   test('finds the places of a theme that was deleted elsewhere under Unsorted', async () => {
-    await storedApp.database.transact((transaction) =>
-      transaction.editRecord('theme', { id: cafes.id, deleted: true }),
-    );
+    await deleteThemeElsewhere(storedApp, cafes);
     await openSearch();
 
     await enterText(SEARCH_LABEL, 'river');

@@ -1,13 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createBackupBytes, createPopulatedApp, restoreBytes } from '../../support/backups';
+import { createBackupFile, createPopulatedApp, restoreBytes } from '../../support/backups';
 import { createTestApp, getCollection } from '../../support/factories';
-import { press, renderApp } from '../../support/renderApp';
+import { renderTab } from '../../support/navigation';
+import { press } from '../../support/renderApp';
 import { readSharedFile } from '../../support/sharing';
 
-async function openSettings(arrangedApp) {
-  const view = await renderApp(arrangedApp?.services);
-  await press('Settings', 'tab');
-  return view;
+function openSettings(storedApp) {
+  return renderTab('Settings', storedApp?.services);
 }
 
 async function openPopulatedSettings() {
@@ -52,7 +51,7 @@ test('exports the whole collection', async () => {
 });
 
 test('takes a backup that is picked for import to the restore', async () => {
-  const content = await createBackupBytes((await createPopulatedApp()).app);
+  const content = await createBackupFile();
   const { services } = await openSettings();
   await services.documents.queueFiles([{ name: 'backup.zip', content }]);
 

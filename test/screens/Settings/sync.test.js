@@ -15,16 +15,16 @@ async function openSettings(serviceOverrides) {
   const server = createFakeCloudServer({ now: clock.now });
   const files = createFakeFiles();
   const cloudServices = createFakeCloudServices({ files, server });
-  const arrangedApp = await createTestApp({
+  const storedApp = await createTestApp({
     clock,
     files,
     identity: createFakeIdentity(),
     ...cloudServices,
     ...serviceOverrides,
   });
-  const theme = await addTheme(arrangedApp);
-  const place = await addPlace(arrangedApp, theme);
-  const { app, services } = await renderApp(arrangedApp.services);
+  const theme = await addTheme(storedApp);
+  const place = await addPlace(storedApp, theme);
+  const { app, services } = await renderApp(storedApp.services);
   const runSync = () => act(() => clock.advanceTime(SYNC_DURATION_MS));
   await runSync();
   await press('Settings', 'tab');

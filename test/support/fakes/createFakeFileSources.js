@@ -1,10 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-async function writeFile(files, { name, content }) {
-  const uri = files.getCacheUri(`${randomUUID()}/${name}`);
-  await files.writeBytes(uri, Buffer.from(content));
-  return { uri, name };
-}
+import { writePickedFile } from '../writePickedFile';
 
 /** The user cancels unless files are queued. A file's `content` is a string or bytes. */
 export function createFakeDocuments(files) {
@@ -13,7 +7,7 @@ export function createFakeDocuments(files) {
   return {
     /** Makes the next `pickFiles` return `selection`, an array of `{ name, content }`. */
     async queueFiles(selection) {
-      selections.push(await Promise.all(selection.map((file) => writeFile(files, file))));
+      selections.push(await Promise.all(selection.map((file) => writePickedFile(files, file))));
     },
 
     pickFiles: jest.fn(async () => selections.shift() ?? []),
@@ -27,7 +21,7 @@ export function createFakeIncomingFiles(files) {
   return {
     /** Opens `{ name, content }` with the app. Before the app subscribes, this is a cold start. */
     async receiveFile(file) {
-      const incomingFile = await writeFile(files, file);
+      const incomingFile = await writePickedFile(files, file);
       if (listeners.size === 0) launchFiles.push(incomingFile);
       for (const listener of listeners) listener(incomingFile);
       return incomingFile;

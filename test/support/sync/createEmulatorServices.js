@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase/app';
-import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
-import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
+import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
-import { connectFunctionsEmulator } from 'firebase/functions';
 
+import {
+  EMULATOR_FIREBASE_CONFIG,
+  EMULATOR_PORTS,
+  connectEmulators,
+} from '../../../dev/connectEmulators';
 import { createTestIdentity } from '../../../dev/identity/createTestIdentity';
 import { createCloudServices } from '../../../src/services/cloud/createCloudServices';
 import { createFakeServices } from '../createFakeServices';
@@ -14,7 +18,6 @@ import { stopAllApps } from './devices';
 import { startLoopbackProxy } from './startLoopbackProxy';
 
 const HOST = '127.0.0.1';
-const PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
 
 const firebaseApps = [];
 const proxies = [];
@@ -32,7 +35,7 @@ afterAll(async () => {
 
 /** Starts a proxy in front of an emulator, 'firestore' or 'functions'. Pass its port on. */
 export async function startEmulatorProxy(emulatorName) {
-  const proxy = await startLoopbackProxy(PORTS[emulatorName]);
+  const proxy = await startLoopbackProxy(EMULATOR_PORTS[emulatorName]);
   proxies.push(proxy);
   return proxy;
 }
@@ -42,21 +45,17 @@ export async function startEmulatorProxy(emulatorName) {
  * Devices with the same `subject` sign in to the same account.
  */
 export function createEmulatorServices({ subject = randomUUID(), ports } = {}) {
-  const { auth, firestore, functions } = { ...PORTS, ...ports };
   const files = createFakeFiles();
 
   const cloudServices = createCloudServices({
-    firebaseConfig: { projectId: 'demo-pinfolio', apiKey: 'demo' },
+    firebaseConfig: EMULATOR_FIREBASE_CONFIG,
     files,
     languageTag: 'en-GB',
     appName: randomUUID(),
     authPersistence: inMemoryPersistence,
     configureClients(clients) {
       firebaseApps.push(clients.app);
-      connectAuthEmulator(clients.auth, `http://${HOST}:${auth}`, { disableWarnings: true });
-      connectFirestoreEmulator(clients.firestore, HOST, firestore);
-      lite.connectFirestoreEmulator(clients.liteFirestore, HOST, firestore);
-      connectFunctionsEmulator(clients.functions, HOST, functions);
+      connectEmulators(clients, HOST, { ...EMULATOR_PORTS, ...ports });
     },
   });
   return createFakeServices({ files, identity: createTestIdentity(subject), ...cloudServices });

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { turnOnSync } from '../../../src/store/syncActions';
 import { addPlace, addTheme } from '../factories';
 import { createFakeServices } from '../createFakeServices';
@@ -9,7 +11,6 @@ import { createManualClock } from '../fakes/createManualClock';
 import { launchApp, stopApp } from './devices';
 
 export const UID = 'collector';
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Devices that share a fake cloud and a manual clock. */
 export function createSimulation() {
@@ -85,6 +86,6 @@ export function createSimulation() {
       await settle();
     },
 
-    skipDays: (dayCount) => clock.setTime(clock.now() + dayCount * DAY_MS),
+    skipDays: (dayCount) => clock.setTime(clock.now() + dayCount * millisecondsInDay),
   };
 }

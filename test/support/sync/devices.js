@@ -1,9 +1,7 @@
 import { createApp, startApp } from '../../../src/store/createApp';
-import { addPhoto } from '../../../src/store/photoActions';
 import { savePlace } from '../../../src/store/placeActions';
 import { TABLE_NAMES, listEntryItems } from '../../../src/storage/entries';
 import { toCloudRecord } from '../../../src/sync/documents';
-import { createJpegBytes } from '../fakes/createFakeImages';
 import { waitForState } from '../waitForState';
 
 const stopFunctionByApp = new Map();
@@ -48,20 +46,6 @@ export function getPlaceEntry(app, placeId) {
 
 export function editPlace(app, placeId, changes) {
   return savePlace(app, { id: placeId, changes });
-}
-
-/** Stores a photo for the place, which does not refer to it yet. */
-export async function addTestPhoto(app, placeId) {
-  const { files } = app.services;
-  const uri = files.getCacheUri('picked.jpg');
-  await files.writeBytes(uri, await createJpegBytes());
-  return addPhoto(app, placeId, uri);
-}
-
-export async function attachTestPhoto(app, placeId) {
-  const photo = await addTestPhoto(app, placeId);
-  await editPlace(app, placeId, { photoId: photo.id });
-  return photo;
 }
 
 export function readDocumentFile({ services: { files } }, relativePath) {

@@ -1,11 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { AppError } from '../../src/domain/AppError';
-import { readFieldValues } from '../../src/domain/fieldValues';
-import { savePlace } from '../../src/store/placeActions';
-import { addPlace, addTheme, createTestApp, getCollection } from '../support/factories';
-import { openNewPlaceForm, openPlaceForm } from '../support/navigation';
-import { enterText, flushUpdates, press, renderApp } from '../support/renderApp';
+import { AppError } from '../../../src/domain/AppError';
+import { savePlace } from '../../../src/store/placeActions';
+import {
+  addPlace,
+  addTheme,
+  createTestApp,
+  getCollection,
+  getValueByLabel,
+} from '../../support/factories';
+import { openNewPlaceForm, openPlaceForm } from '../../support/navigation';
+import { enterText, flushUpdates, press, renderApp } from '../../support/renderApp';
 
 const FIELDS = { 'Terrace?': 'toggle', Price: 'number', Visited: 'date' };
 const GERMAN = { languageTag: 'de-DE', usesMiles: false, decimalSeparator: ',', paperSize: 'A4' };
@@ -13,25 +18,21 @@ const GERMAN = { languageTag: 'de-DE', usesMiles: false, decimalSeparator: ',', 
 let app;
 
 async function renderEditor({ place, ...serviceOverrides } = {}) {
-  const arranged = await createTestApp(serviceOverrides);
-  const cafes = await addTheme(arranged, { fields: FIELDS });
-  await addTheme(arranged, { name: 'Trips', fields: { price: 'number' } });
-  if (place) await addPlace(arranged, cafes, place);
-  ({ app } = await renderApp(arranged.services));
+  const storedApp = await createTestApp(serviceOverrides);
+  const cafes = await addTheme(storedApp, { fields: FIELDS });
+  await addTheme(storedApp, { name: 'Trips', fields: { price: 'number' } });
+  if (place) await addPlace(storedApp, cafes, place);
+  ({ app } = await renderApp(storedApp.services));
 
   if (place) return openPlaceForm('Cafés', 'Fábrica');
   await openNewPlaceForm('Cafés');
   return enterText('Name', 'Fábrica');
 }
 
-async function saveAndRead() {
+async function saveAndReadPlace() {
   await press('Save place');
-  const { places, themeById } = getCollection(app);
-  const fields = readFieldValues(places[0].fieldValues, themeById.get(places[0].themeId).fields);
-  return {
-    ...places[0],
-    values: Object.fromEntries(fields.map(({ label, value }) => [label, value])),
-  };
+  const [place] = getCollection(app).places;
+  return { ...place, values: getValueByLabel(app, place.id) };
 }
 
 async function chooseTheme(name) {
@@ -70,7 +71,7 @@ describe('saving', () => {
       savePlace(app, { id: getCollection(app).places[0].id, changes: { rating: 5 } }),
     );
     await enterText('Notes', 'Quiet');
-    expect(await saveAndRead()).toMatchObject({ rating: 5, notesMarkdown: 'Quiet' });
+    expect(await saveAndReadPlace()).toMatchObject({ rating: 5, notesMarkdown: 'Quiet' });
   });
 });
 
@@ -102,21 +103,21 @@ describe('custom fields', () => {
   test("a number takes the locale's decimal comma", async () => {
     await renderEditor({ locale: GERMAN });
     await enterText('Price', '3,50');
-    expect((await saveAndRead()).values.Price).toBe(3.5);
+    expect((await saveAndReadPlace()).values.Price).toBe(3.5);
   });
 
   test('0 and false are stored as values', async () => {
     await renderEditor({ place: { values: { 'Terrace?': true } } });
     await enterText('Price', '0');
     await press('Terrace?', 'switch');
-    expect((await saveAndRead()).values).toMatchObject({ Price: 0, 'Terrace?': false });
+    expect((await saveAndReadPlace()).values).toMatchObject({ Price: 0, 'Terrace?': false });
   });
 
   test('a date is stored as the chosen calendar day', async () => {
     await renderEditor();
     await press(/^Visited, /);
     fireEvent(screen.getByTestId('date-picker'), 'confirm', '2026-05-01');
-    expect((await saveAndRead()).values.Visited).toBe('2026-05-01');
+    expect((await saveAndReadPlace()).values.Visited).toBe('2026-05-01');
   });
 });
 
@@ -126,7 +127,7 @@ describe('changing the theme', () => {
   test('values move to the same label, and the rest to the notes', async () => {
     await renderEditor({ place });
     await chooseTheme('Trips');
-    expect(await saveAndRead()).toMatchObject({
+    expect(await saveAndReadPlace()).toMatchObject({
       values: { price: 3 },
       notesMarkdown: 'Terrace?: Yes',
     });
@@ -136,7 +137,7 @@ describe('changing the theme', () => {
     await renderEditor({ place });
     await chooseTheme('Trips');
     await chooseTheme('Cafés');
-    expect(await saveAndRead()).toMatchObject({ values: place.values, notesMarkdown: '' });
+    expect(await saveAndReadPlace()).toMatchObject({ values: place.values, notesMarkdown: '' });
   });
 
   test('notes that would pass their limit refuse the change', async () => {
@@ -160,20 +161,24 @@ describe('location', () => {
   test('"Use current location" pins the position of the device', async () => {
     await renderEditor();
     await press('Use current location');
-    expect(await saveAndRead()).toMatchObject({ latitude: 38.7223, longitude: -9.1393 });
+    expect(await saveAndReadPlace()).toMatchObject({ latitude: 38.7223, longitude: -9.1393 });
   });
 
   test('a dragged pin drops the address of its previous position', async () => {
     const geocoder = { reverseGeocode: jest.fn().mockRejectedValue(new Error('offline')) };
     await renderEditor({ geocoder, place: { latitude: 1, longitude: 1, address: 'Old Street' } });
     fireEvent(screen.getByTestId('map-marker-pin'), 'dragEnd', { latitude: 0, longitude: 0 });
-    expect(await saveAndRead()).toMatchObject({ latitude: 0, longitude: 0, address: null });
+    expect(await saveAndReadPlace()).toMatchObject({ latitude: 0, longitude: 0, address: null });
   });
 
   test('"Remove location" clears the pin and the address', async () => {
     await renderEditor({ place: { latitude: 1, longitude: 1, address: 'Old Street' } });
     await press('Remove location');
-    expect(await saveAndRead()).toMatchObject({ latitude: null, longitude: null, address: null });
+    expect(await saveAndReadPlace()).toMatchObject({
+      latitude: null,
+      longitude: null,
+      address: null,
+    });
   });
 });
 
@@ -183,7 +188,7 @@ describe('photo', () => {
     await app.services.photoPicker.queuePhoto();
     await press('Take photo');
     await press('Remove photo');
-    expect((await saveAndRead()).photo).toBeNull();
+    expect((await saveAndReadPlace()).photo).toBeNull();
   });
 
   test('a denied camera links to the system settings', async () => {

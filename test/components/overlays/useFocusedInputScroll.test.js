@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useFocusedInputScroll } from '../../src/components/overlays/useFocusedInputScroll';
+import { useFocusedInputScroll } from '../../../src/components/overlays/useFocusedInputScroll';
 
 /** Opens the keyboard for a 48 pt input at `inputY` in a panel that shrinks to 400 pt. */
 function openKeyboard(inputY) {

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { addTheme, createTestApp, getCollection } from '../support/factories';
-import { createFakeKeyValueStore } from '../support/fakes/createFakeKeyValueStore';
-import { createManualClock } from '../support/fakes/createManualClock';
-import { openNewPlaceForm } from '../support/navigation';
-import { enterText, press, renderApp } from '../support/renderApp';
+import { addTheme, createTestApp, getCollection } from '../../support/factories';
+import { createFakeKeyValueStore } from '../../support/fakes/createFakeKeyValueStore';
+import { createManualClock } from '../../support/fakes/createManualClock';
+import { openNewPlaceForm } from '../../support/navigation';
+import { enterText, press, renderApp } from '../../support/renderApp';
 
 let services;
 

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { addPlace, addTheme, createTestApp, getPlace } from '../support/factories';
-import { FAKE_GEOCODER_RESULTS } from '../support/fakes/createFakeGeocoder';
-import { enterText, press, renderApp } from '../support/renderApp';
+import { addPlace, addTheme, createTestApp, getPlace } from '../../support/factories';
+import { FAKE_GEOCODER_RESULTS } from '../../support/fakes/createFakeGeocoder';
+import { enterText, press, renderApp } from '../../support/renderApp';
 
 const [FLORE] = FAKE_GEOCODER_RESULTS;
 const FLORE_SUGGESTION = `${FLORE.name}, ${FLORE.address}`;
@@ -10,15 +10,15 @@ const LOCATED_POSITION = { latitude: 48.8, longitude: 2.3 };
 
 /** Opens the list for a theme whose places without a location are "Flore" and then "Procope". */
 async function openNeedsLocation(floreChanges) {
-  const arrangedApp = await createTestApp();
-  const theme = await addTheme(arrangedApp);
+  const storedApp = await createTestApp();
+  const theme = await addTheme(storedApp);
   const createdAt = '2024-01-01T00:00:00.000Z';
-  const flore = await addPlace(arrangedApp, theme, { name: 'Flore', createdAt, ...floreChanges });
-  await addPlace(arrangedApp, theme, { name: 'Procope', createdAt });
-  await addPlace(arrangedApp, theme, { name: 'Located', ...LOCATED_POSITION });
-  await addPlace(arrangedApp, await addTheme(arrangedApp, { name: 'Hikes' }), { name: 'Summit' });
+  const flore = await addPlace(storedApp, theme, { name: 'Flore', createdAt, ...floreChanges });
+  await addPlace(storedApp, theme, { name: 'Procope', createdAt });
+  await addPlace(storedApp, theme, { name: 'Located', ...LOCATED_POSITION });
+  await addPlace(storedApp, await addTheme(storedApp, { name: 'Hikes' }), { name: 'Summit' });
 
-  const { app, services } = await renderApp(arrangedApp.services);
+  const { app, services } = await renderApp(storedApp.services);
   await press('Cafés, 3 places');
   await press('More actions');
   await press('Needs a location');
@@ -26,13 +26,13 @@ async function openNeedsLocation(floreChanges) {
 }
 
 describe('Needs a location', () => {
-  it("counts only the theme's places without a location", async () => {
+  test("counts only the theme's places without a location", async () => {
     await openNeedsLocation();
 
     expect(screen.getByText('Place 1 of 2')).toBeOnTheScreen();
   });
 
-  it("searches for the name, near the theme's other places", async () => {
+  test("searches for the name, near the theme's other places", async () => {
     const { services } = await openNeedsLocation();
     await screen.findByText('© OpenStreetMap contributors');
 
@@ -41,7 +41,7 @@ describe('Needs a location', () => {
     });
   });
 
-  it('saves a suggestion with one tap and moves on', async () => {
+  test('saves a suggestion with one tap and moves on', async () => {
     const { getFlore } = await openNeedsLocation();
     await press(FLORE_SUGGESTION);
 
@@ -49,14 +49,14 @@ describe('Needs a location', () => {
     expect(screen.getByRole('heading', { name: 'Procope' })).toBeOnTheScreen();
   });
 
-  it('keeps an address that the place already has', async () => {
+  test('keeps an address that the place already has', async () => {
     const { getFlore } = await openNeedsLocation({ address: 'By the church' });
     await press(FLORE_SUGGESTION);
 
     expect(getFlore()).toMatchObject({ latitude: FLORE.latitude, address: 'By the church' });
   });
 
-  it('returns to a place whose pin is undone', async () => {
+  test('returns to a place whose pin is undone', async () => {
     const { getFlore } = await openNeedsLocation();
     await press(FLORE_SUGGESTION);
     await press('Undo');
@@ -65,7 +65,7 @@ describe('Needs a location', () => {
     expect(screen.getByRole('heading', { name: 'Flore' })).toBeOnTheScreen();
   });
 
-  it('stays on the place when saving fails', async () => {
+  test('stays on the place when saving fails', async () => {
     const { services } = await openNeedsLocation();
     services.keyValueStore.setWriteFailure(true);
     await press(FLORE_SUGGESTION);
@@ -74,7 +74,7 @@ describe('Needs a location', () => {
     expect(screen.getByRole('heading', { name: 'Flore' })).toBeOnTheScreen();
   });
 
-  it('offers skipped places again at the end', async () => {
+  test('offers skipped places again at the end', async () => {
     await openNeedsLocation();
     await press('Skip');
     await press(FLORE_SUGGESTION);
@@ -84,7 +84,7 @@ describe('Needs a location', () => {
     expect(screen.getByRole('heading', { name: 'Flore' })).toBeOnTheScreen();
   });
 
-  it('says when every place has a location', async () => {
+  test('says when every place has a location', async () => {
     await openNeedsLocation();
     await press(FLORE_SUGGESTION);
     await press(FLORE_SUGGESTION);
@@ -92,14 +92,14 @@ describe('Needs a location', () => {
     expect(screen.getByText('All on the map')).toBeOnTheScreen();
   });
 
-  it('says that search needs a connection when offline', async () => {
+  test('says that search needs a connection when offline', async () => {
     const { services } = await openNeedsLocation();
     await act(async () => services.network.setOnline(false));
 
     expect(screen.getByText('Search needs a connection')).toBeOnTheScreen();
   });
 
-  it('accepts pasted coordinates', async () => {
+  test('accepts pasted coordinates', async () => {
     const { getFlore } = await openNeedsLocation();
     await enterText('Search for this place', '48.854, 2.333');
     await press(/^Drop a pin here/);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { PlaceRow } from '../../src/components/places/PlaceRow';
-import { renderWithProviders } from '../support/renderWithProviders';
+import { PlaceRow } from '../../../src/components/places/PlaceRow';
+import { renderWithProviders } from '../../support/renderWithProviders';
 
 const THEME = { name: 'Cafés', icon: 'cafe', color: '#E8743A' };
 const PLACE = { name: 'Fábrica Coffee Roasters', rating: 4, address: null, photo: null };

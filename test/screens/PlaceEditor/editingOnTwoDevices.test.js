@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { readFieldValue } from '../../src/domain/fieldValues';
-import { createDraft } from '../../src/domain/placeDraft';
-import { discardDraft, saveDraft } from '../../src/store/draftActions';
-import { savePlace } from '../../src/store/placeActions';
-import { deleteTheme } from '../../src/store/themeActions';
-import { getCollection, getPlace } from '../support/factories';
-import { openNewPlaceForm, openPlaceForm } from '../support/navigation';
-import { enterText, press, renderApp } from '../support/renderApp';
-import { createSimulation } from '../support/sync/createSimulation';
-import { editPlace, stopApp } from '../support/sync/devices';
+import { readFieldValue } from '../../../src/domain/fieldValues';
+import { createDraft } from '../../../src/domain/placeDraft';
+import { discardDraft, saveDraft } from '../../../src/store/draftActions';
+import { savePlace } from '../../../src/store/placeActions';
+import { deleteTheme } from '../../../src/store/themeActions';
+import { getCollection, getPlace } from '../../support/factories';
+import { openNewPlaceForm, openPlaceForm } from '../../support/navigation';
+import { enterText, press, renderApp } from '../../support/renderApp';
+import { createSimulation } from '../../support/sync/createSimulation';
+import { editPlace, stopApp } from '../../support/sync/devices';
 
 let simulation;
 let tablet;

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ThemeCard } from '../../src/components/themes/ThemeCard';
-import { ThemePickerSheet } from '../../src/components/themes/ThemePickerSheet';
-import { renderWithProviders } from '../support/renderWithProviders';
+import { ThemeCard } from '../../../src/components/themes/ThemeCard';
+import { ThemePickerSheet } from '../../../src/components/themes/ThemePickerSheet';
+import { renderWithProviders } from '../../support/renderWithProviders';
 
 const CAFES = { id: 'cafes', name: 'Cafés', icon: 'cafe', color: '#E8743A' };
 

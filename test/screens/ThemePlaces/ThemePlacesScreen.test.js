@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { deleteTheme } from '../../src/store/themeActions';
-import { addPlace, addTheme, createTestApp } from '../support/factories';
-import { createFakeLocation } from '../support/fakes/createFakeLocation';
-import { openTheme } from '../support/navigation';
-import { enterText, press, renderApp } from '../support/renderApp';
+import { deleteTheme } from '../../../src/store/themeActions';
+import { addPlace, addTheme, createTestApp } from '../../support/factories';
+import { createFakeLocation } from '../../support/fakes/createFakeLocation';
+import { openTheme } from '../../support/navigation';
+import { enterText, press, renderApp } from '../../support/renderApp';
 
 async function renderCafes(serviceOverrides) {
   const app = await createTestApp(serviceOverrides);

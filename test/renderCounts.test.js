@@ -1,19 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { Thumbnail } from '../../src/components/places/Thumbnail';
-import { savePlace } from '../../src/store/placeActions';
-import { addManyPlaces } from '../support/addManyPlaces';
-import { addPlace, addTheme, createTestApp, getCollection } from '../support/factories';
-import { createFakeViews } from '../support/fakes/createFakeViews';
-import { createManualClock } from '../support/fakes/createManualClock';
-import { openPlaceForm, openTheme } from '../support/navigation';
-import { enterText, press, renderApp } from '../support/renderApp';
-import { attachPhoto } from '../support/sharing';
+import { Thumbnail } from '../src/components/places/Thumbnail';
+import { savePlace } from '../src/store/placeActions';
+import { addManyPlaces } from './support/addManyPlaces';
+import { addPlace, addTheme, createTestApp, getCollection } from './support/factories';
+import { createFakeViews } from './support/fakes/createFakeViews';
+import { createManualClock } from './support/fakes/createManualClock';
+import { openPlaceForm, openTheme } from './support/navigation';
+import { attachPhoto } from './support/photos';
+import { enterText, press, renderApp } from './support/renderApp';
 
 // Each row renders one Thumbnail, so its calls count the renders of rows.
-jest.mock('../../src/components/places/Thumbnail', () => ({
-  Thumbnail: jest.fn(jest.requireActual('../../src/components/places/Thumbnail').Thumbnail),
+jest.mock('../src/components/places/Thumbnail', () => ({
+  Thumbnail: jest.fn(jest.requireActual('../src/components/places/Thumbnail').Thumbnail),
 }));
 
 async function renderThreeCafes(serviceOverrides) {

@@ -1,17 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { addPlace, addTheme, createTestApp, getCollection } from '../support/factories';
-import { openThemeForm } from '../support/navigation';
-import { enterText, press, renderApp } from '../support/renderApp';
+import { addPlace, addTheme, createTestApp, getCollection } from '../../support/factories';
+import { openThemeForm } from '../../support/navigation';
+import { enterText, press, renderApp } from '../../support/renderApp';
 
 let app;
 
 beforeEach(async () => {
-  const arranged = await createTestApp();
-  const theme = await addTheme(arranged, { fields: { Price: 'text', Website: 'link' } });
-  await addPlace(arranged, theme, { values: { Price: 'cheap' } });
-  ({ app } = await renderApp(arranged.services));
+  const storedApp = await createTestApp();
+  const theme = await addTheme(storedApp, { fields: { Price: 'text', Website: 'link' } });
+  await addPlace(storedApp, theme, { values: { Price: 'cheap' } });
+  ({ app } = await renderApp(storedApp.services));
   await openThemeForm('Cafés');
 });
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getCollection } from '../support/factories';
-import { importFiles, joinLines } from '../support/importing';
-import { press, renderApp } from '../support/renderApp';
+import { getCollection } from '../../support/factories';
+import { importFiles, joinLines } from '../../support/importing';
+import { press, renderApp } from '../../support/renderApp';
 
 const CSV = joinLines(
   'name,lat,lon,theme,Terrace',
@@ -40,7 +40,7 @@ async function startBlockedImport() {
 }
 
 describe('the import preview', () => {
-  it('shows each theme with its count and new fields', async () => {
+  test('shows each theme with its count and new fields', async () => {
     await openImport();
 
     expect(
@@ -49,25 +49,25 @@ describe('the import preview', () => {
     expect(screen.getByText('1 new field: Terrace')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['skipped rows', /needs a name, an address or coordinates/, 'Row 6 of places.csv'],
     ['duplicates', /Listed more than once/, 'Aroma'],
     ['values that go to the notes', /out of range go to the notes/, 'Bean'],
-  ])('explains and names %s', async (description, reason, itemName) => {
+  ])('explains and names %s', async (_, reason, itemName) => {
     await openImport();
 
     expect(await screen.findByText(reason)).toBeOnTheScreen();
     expect(screen.getByText(itemName)).toBeOnTheScreen();
   });
 
-  it('shows the rest of a long list on request', async () => {
+  test('shows the rest of a long list on request', async () => {
     await openImport(joinLines('name,notes', 'A,', ...Array(5).fill(',No name')));
     await press('Show 2 more');
 
     expect(screen.getByText('Row 7 of places.csv')).toBeOnTheScreen();
   });
 
-  it('stores nothing when it is closed', async () => {
+  test('stores nothing when it is closed', async () => {
     const { app } = await openImport();
     await screen.findByText('3 new places');
     await press('Close');
@@ -75,7 +75,7 @@ describe('the import preview', () => {
     expect(getCollection(app)).toMatchObject({ places: [], themes: [] });
   });
 
-  it('leaves out a theme that is unticked', async () => {
+  test('leaves out a theme that is unticked', async () => {
     const { app } = await openImport();
     await press(/^Cafés, /, 'checkbox');
     await press('Import 1 place');
@@ -84,7 +84,7 @@ describe('the import preview', () => {
     expect(getCollection(app).themes).toMatchObject([{ name: 'Hikes' }]);
   });
 
-  it('says when everything has been imported before', async () => {
+  test('says when everything has been imported before', async () => {
     const { app } = await importFiles({ 'places.csv': CSV });
     await app.services.incomingFiles.receiveFile({ name: 'places.csv', content: CSV });
     await renderApp(app.services);
@@ -92,7 +92,7 @@ describe('the import preview', () => {
     expect(await screen.findByText('Nothing new to import')).toBeOnTheScreen();
   });
 
-  it('names the cause when the file is refused', async () => {
+  test('names the cause when the file is refused', async () => {
     await openImport(Buffer.from('name\nCafé', 'latin1'));
 
     expect(await screen.findByText(/Windows-1252/)).toBeOnTheScreen();
@@ -100,7 +100,7 @@ describe('the import preview', () => {
 });
 
 describe('an import', () => {
-  it('puts the themes in the list', async () => {
+  test('puts the themes in the list', async () => {
     await openImport();
     await press('Import 3 places');
     await press('Done');
@@ -108,7 +108,7 @@ describe('an import', () => {
     expect(await screen.findByRole('button', { name: 'Cafés, 2 places' })).toBeOnTheScreen();
   });
 
-  it('leads to the places that need a location', async () => {
+  test('leads to the places that need a location', async () => {
     await openImport();
     await press('Import 3 places');
     await press('Add locations');
@@ -116,7 +116,7 @@ describe('an import', () => {
     expect(await screen.findByRole('heading', { name: 'Bean' })).toBeOnTheScreen();
   });
 
-  it('can be undone from its result', async () => {
+  test('can be undone from its result', async () => {
     const { app } = await openImport();
     await press('Import 3 places');
     await press('Undo import');
@@ -126,17 +126,20 @@ describe('an import', () => {
     expect(getCollection(app)).toMatchObject({ places: [], themes: [] });
   });
 
-  it.each(['Cancel', 'Close'])('is rolled back when %s is pressed halfway', async (buttonName) => {
-    const { app, releaseWrite } = await startBlockedImport();
-    await press(buttonName);
-    releaseWrite();
-    await screen.findByText(/^Import undone/);
+  test.each(['Cancel', 'Close'])(
+    'is rolled back when %s is pressed halfway',
+    async (buttonName) => {
+      const { app, releaseWrite } = await startBlockedImport();
+      await press(buttonName);
+      releaseWrite();
+      await screen.findByText(/^Import undone/);
 
-    expect(getCollection(app)).toMatchObject({ places: [], themes: [] });
-    await waitFor(() => expect(screen.queryByText('Import places')).toBeNull());
-  });
+      expect(getCollection(app)).toMatchObject({ places: [], themes: [] });
+      await waitFor(() => expect(screen.queryByText('Import places')).toBeNull());
+    },
+  );
 
-  it('can be tried again after a failed write', async () => {
+  test('can be tried again after a failed write', async () => {
     const { services } = await openImport();
     services.keyValueStore.setWriteFailure(true);
     await press('Import 3 places');
@@ -147,7 +150,7 @@ describe('an import', () => {
     expect(await screen.findByText('3 places imported')).toBeOnTheScreen();
   });
 
-  it('says so when undoing it fails', async () => {
+  test('says so when undoing it fails', async () => {
     const { services } = await openImport();
     await press('Import 3 places');
     await press('Undo import');
@@ -160,8 +163,8 @@ describe('an import', () => {
 
 describe('a file with the positions of places that have none', () => {
   async function addLocations() {
-    const { app: arrangedApp } = await importFiles({ 'a.csv': 'name,address\nAroma,1 Quay' });
-    const { app, services } = await renderApp(arrangedApp.services);
+    const { app: storedApp } = await importFiles({ 'a.csv': 'name,address\nAroma,1 Quay' });
+    const { app, services } = await renderApp(storedApp.services);
     const content = 'name,address,lat,lon\nAroma,1 Quay,48.5,2.5';
     await services.documents.queueFiles([{ name: 'b.csv', content }]);
     await press('Settings', 'tab');
@@ -171,11 +174,11 @@ describe('a file with the positions of places that have none', () => {
     return app;
   }
 
-  it('puts them on the map', async () => {
+  test('puts them on the map', async () => {
     expect(getCollection(await addLocations()).places).toMatchObject([{ latitude: 48.5 }]);
   });
 
-  it('takes the positions away again on undo', async () => {
+  test('takes the positions away again on undo', async () => {
     const app = await addLocations();
     await press('Undo import');
     await press('Remove 1 location');

@@ -2,14 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Controller, useForm } from 'react-hook-form';
 import { AccessibilityInfo, TextInput } from 'react-native';
 
-import { DateField } from '../../src/components/forms/DateField';
-import { FormFooter } from '../../src/components/forms/FormFooter';
-import { SearchField } from '../../src/components/forms/SearchField';
-import { SegmentedControl } from '../../src/components/forms/SegmentedControl';
-import { StarRatingInput } from '../../src/components/forms/StarRatingInput';
-import { SwitchRow } from '../../src/components/forms/SwitchRow';
-import { TextField } from '../../src/components/forms/TextField';
-import { renderWithProviders } from '../support/renderWithProviders';
+import { DateField } from '../../../src/components/forms/DateField';
+import { FormFooter } from '../../../src/components/forms/FormFooter';
+import { SearchField } from '../../../src/components/forms/SearchField';
+import { SegmentedControl } from '../../../src/components/forms/SegmentedControl';
+import { StarRatingInput } from '../../../src/components/forms/StarRatingInput';
+import { SwitchRow } from '../../../src/components/forms/SwitchRow';
+import { TextField } from '../../../src/components/forms/TextField';
+import { renderWithProviders } from '../../support/renderWithProviders';
 
 const onChange = jest.fn();
 

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { ListCell } from '../../src/components/primitives/ListCell';
+import { ListCell } from '../../../src/components/primitives/ListCell';
 
 function renderCell(onLayout) {
   render(<ListCell testID="cell" onLayout={onLayout} />);

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { Button } from '../../src/components/primitives/Button';
-import { ListItem } from '../../src/components/primitives/ListItem';
-import { Tile } from '../../src/components/primitives/Tile';
-import { Touchable } from '../../src/components/primitives/Touchable';
-import { renderWithProviders } from '../support/renderWithProviders';
+import { Button } from '../../../src/components/primitives/Button';
+import { ListItem } from '../../../src/components/primitives/ListItem';
+import { Tile } from '../../../src/components/primitives/Tile';
+import { Touchable } from '../../../src/components/primitives/Touchable';
+import { renderWithProviders } from '../../support/renderWithProviders';
 
 test('a control is at least 44 points in both directions', async () => {
   await renderWithProviders(<Touchable label="Edit" />);

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { ErrorState } from '../../src/components/feedback/ErrorState';
-import { ProgressBar } from '../../src/components/feedback/ProgressBar';
-import { useToast } from '../../src/components/feedback/ToastContext';
-import { OverlayWindow } from '../../src/components/overlays/OverlayWindow';
-import { Button } from '../../src/components/primitives/Button';
-import { createManualClock } from '../support/fakes/createManualClock';
-import { renderWithProviders } from '../support/renderWithProviders';
+import { ErrorState } from '../../../src/components/feedback/ErrorState';
+import { ProgressBar } from '../../../src/components/feedback/ProgressBar';
+import { useToast } from '../../../src/components/feedback/ToastContext';
+import { OverlayWindow } from '../../../src/components/overlays/OverlayWindow';
+import { Button } from '../../../src/components/primitives/Button';
+import { createManualClock } from '../../support/fakes/createManualClock';
+import { renderWithProviders } from '../../support/renderWithProviders';
 
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 

@@ -2,19 +2,12 @@ import GorhomBottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, Modal, Platform } from 'react-native';
 
-import { ActionSheet } from '../../src/components/overlays/ActionSheet';
-import { BottomSheet } from '../../src/components/overlays/BottomSheet';
-import { ConfirmDialog } from '../../src/components/overlays/ConfirmDialog';
-import { PhotoViewer } from '../../src/components/overlays/PhotoViewer';
-import { DURATIONS_MS } from '../../src/design/motion';
-import { renderWithProviders } from '../support/renderWithProviders';
-
-// The library's scroll view needs a native view handle, which the test renderer lacks.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  default: jest.requireActual('@gorhom/bottom-sheet').default,
-  BottomSheetScrollView: require('react-native').ScrollView,
-}));
+import { ActionSheet } from '../../../src/components/overlays/ActionSheet';
+import { BottomSheet } from '../../../src/components/overlays/BottomSheet';
+import { ConfirmDialog } from '../../../src/components/overlays/ConfirmDialog';
+import { PhotoViewer } from '../../../src/components/overlays/PhotoViewer';
+import { DURATIONS_MS } from '../../../src/design/motion';
+import { renderWithProviders } from '../../support/renderWithProviders';
 
 const onClose = jest.fn();
 

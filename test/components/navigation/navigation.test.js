@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
-import { NavigationBar } from '../../src/components/navigation/NavigationBar';
-import { TabBar } from '../../src/components/navigation/TabBar';
-import { useHeroScroll } from '../../src/hooks/useHeroScroll';
-import { renderWithProviders } from '../support/renderWithProviders';
+import { NavigationBar } from '../../../src/components/navigation/NavigationBar';
+import { TabBar } from '../../../src/components/navigation/TabBar';
+import { useHeroScroll } from '../../../src/hooks/useHeroScroll';
+import { renderWithProviders } from '../../support/renderWithProviders';
 
 const Tabs = createBottomTabNavigator();
 

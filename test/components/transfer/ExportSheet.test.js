@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addPlace, addTheme, createTestApp } from '../support/factories';
-import { press, renderApp } from '../support/renderApp';
+import { addPlace, addTheme, createTestApp } from '../../support/factories';
+import { press, renderApp } from '../../support/renderApp';
 
 async function openExportSheet() {
   const app = await createTestApp();
@@ -17,7 +17,7 @@ async function openExportSheet() {
 }
 
 describe('ExportSheet', () => {
-  it('shares a file that is named after the theme', async () => {
+  test('shares a file that is named after the theme', async () => {
     const { files, sharing } = await openExportSheet();
     await press('KML');
 
@@ -29,13 +29,13 @@ describe('ExportSheet', () => {
     );
   });
 
-  it('says what GPX leaves out', async () => {
+  test('says what GPX leaves out', async () => {
     await openExportSheet();
 
     expect(await screen.findByText(/Leaves out 1 place without a location/)).toBeOnTheScreen();
   });
 
-  it('shares nothing and says why when the file cannot be written', async () => {
+  test('shares nothing and says why when the file cannot be written', async () => {
     const { files, sharing } = await openExportSheet();
     files.setWriteFailure(true);
     await press('CSV');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { addPlace, addTheme, createTestApp } from '../support/factories';
-import { press, renderApp } from '../support/renderApp';
+import { addPlace, addTheme, createTestApp } from '../../support/factories';
+import { press, renderApp } from '../../support/renderApp';
 
 async function renderWithFailingReads() {
   const app = await createTestApp();

@@ -1,13 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { MapPreview } from '../../src/components/maps/MapPreview';
-import { PhotoGrid } from '../../src/components/places/PhotoGrid';
-import { PlaceRow } from '../../src/components/places/PlaceRow';
-import { ThemeGradient } from '../../src/components/themes/ThemeGradient';
-import { getPhotoPaths } from '../../src/domain/photos';
-import { createFakeViews } from '../support/fakes/createFakeViews';
-import { renderWithProviders } from '../support/renderWithProviders';
+import { PhotoGrid } from '../../../src/components/places/PhotoGrid';
+import { PlaceRow } from '../../../src/components/places/PlaceRow';
+import { ThemeGradient } from '../../../src/components/themes/ThemeGradient';
+import { getPhotoPaths } from '../../../src/domain/photos';
+import { renderWithProviders } from '../../support/renderWithProviders';
 
 const THEME = { id: 'cafes', name: 'Cafés', icon: 'cafe', color: '#E8743A' };
 const PHOTO = getPhotoPaths('photo');
@@ -84,14 +82,4 @@ describe('PhotoGrid', () => {
 
     expect(screen.getByText('+8')).toBeOnTheScreen();
   });
-});
-
-test('a map preview without tiles shows the coordinates', async () => {
-  const views = createFakeViews({ hasMapTiles: false });
-  await renderWithProviders(
-    <MapPreview position={{ latitude: 0, longitude: -9.1 }} theme={THEME} />,
-    { views },
-  );
-
-  expect(screen.getByText('0.00000° N, 9.10000° W')).toBeOnTheScreen();
 });
