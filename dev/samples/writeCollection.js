@@ -1,7 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { assertPlaceCapacity, writePlace } from '../../src/store/placeActions';
 import { assertThemeCapacity, writeTheme } from '../../src/store/themeActions';
 
-const CREATION_PERIOD_MS = 180 * 24 * 60 * 60 * 1000;
+const CREATION_PERIOD_MS = 180 * millisecondsInDay;
 const NEW_PHOTO_STATE = { remoteAssetRef: null, uploadState: 'pending', unreferencedSince: null };
 
 function writeThemePlace(transaction, theme, { id, values = {}, photoRecord, ...changes }) {
