@@ -30,7 +30,7 @@ test('rejects an oversize device id', async () => {
   await assertFails(writeHeartbeat(clients.owner, {}, 'x'.repeat(65)));
 });
 
-test.each(['stranger', 'signedOut'])('%s has no access', async (clientName) => {
+test.each(['otherUser', 'signedOut'])('%s has no access', async (clientName) => {
   await assertFails(writeHeartbeat(clients[clientName]));
   await assertFails(readHeartbeat(clients[clientName]));
 });

@@ -67,7 +67,7 @@ test('rejects a document id that differs from mediaId and index', async () => {
   await assertFails(setDoc(getChunkRef(clients.owner, createChunk()), createChunk()));
 });
 
-test.each(['stranger', 'signedOut'])('%s has no access', async (clientName) => {
+test.each(['otherUser', 'signedOut'])('%s has no access', async (clientName) => {
   const client = clients[clientName];
   const chunk = createChunk();
   await writeChunk(clients.owner, chunk);

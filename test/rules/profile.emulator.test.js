@@ -25,7 +25,7 @@ test('the owner can see that the profile was deleted', async () => {
   expect((await getDoc(client.getRef())).exists()).toBe(false);
 });
 
-test.each(['stranger', 'signedOut'])('%s cannot read the profile', async (clientName) => {
+test.each(['otherUser', 'signedOut'])('%s cannot read the profile', async (clientName) => {
   await assertFails(getDoc(clients[clientName].getRef()));
 });
 

@@ -57,13 +57,13 @@ describe.each(Object.keys(createRecords()))('%s', (collectionName) => {
       await assertFails(deleteDoc(clients.owner.getRef(collectionName, record.id)));
     });
 
-    test.each(['stranger', 'signedOut'])('%s cannot read', async (clientName) => {
+    test.each(['otherUser', 'signedOut'])('%s cannot read', async (clientName) => {
       const record = await storeRecord();
       await assertFails(getDoc(clients[clientName].getRef(collectionName, record.id)));
       await assertFails(pullRecords(clients[clientName]));
     });
 
-    test.each(['stranger', 'signedOut'])('%s cannot write', async (clientName) => {
+    test.each(['otherUser', 'signedOut'])('%s cannot write', async (clientName) => {
       await assertFails(clients[clientName].pushRecord(collectionName, createRecord()));
     });
 

@@ -19,8 +19,8 @@ function createClient(context, uid) {
 }
 
 /**
- * Loads firestore.rules into a project of the test file's own. The returned `owner`, `stranger`
- * and `signedOut` clients all address the owner's documents. The stranger has a profile too.
+ * Loads firestore.rules into a project of the test file's own. The returned `owner`, `otherUser`
+ * and `signedOut` clients all address the owner's documents. The other user has a profile too.
  */
 export function setUpRulesEnvironment() {
   const clients = {};
@@ -44,10 +44,10 @@ export function setUpRulesEnvironment() {
       },
     });
     await createProfile('owner');
-    await createProfile('stranger');
+    await createProfile('otherUser');
 
     clients.owner = createClient(environment.authenticatedContext('owner'), 'owner');
-    clients.stranger = createClient(environment.authenticatedContext('stranger'), 'owner');
+    clients.otherUser = createClient(environment.authenticatedContext('otherUser'), 'owner');
     clients.signedOut = createClient(environment.unauthenticatedContext(), 'owner');
   });
 

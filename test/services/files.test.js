@@ -7,7 +7,7 @@ const BYTES = new Uint8Array([1, 2, 3, 4, 5]);
 describe.each([
   ['the adapter', files],
   ['the fake', createFakeFiles()],
-])('%s', (name, fileSystem) => {
+])('%s', (_, fileSystem) => {
   const directoryUri = fileSystem.getDocumentUri('photos');
   const fileUri = fileSystem.getDocumentUri('photos/2026/a.jpg');
 

@@ -33,7 +33,7 @@ test.each([
   ['limits the height of a portrait photo', [3024, 4032], [1536, 2048]],
   ['does not enlarge a small photo', [640, 480], [640, 480]],
   ['keeps one pixel of a very narrow image', [10000, 1], [2048, 1]],
-])('%s', async (name, [width, height], expectedSize) => {
+])('%s', async (_, [width, height], expectedSize) => {
   mockImageContext({ width, height });
 
   const result = await resizePhoto();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-export function HtmlView({ html, onLinkPress, style }) {
+export function HtmlView({ html, onLinkPress }) {
   const [height, setHeight] = useState(0);
   const colorScheme = useColorScheme();
 
@@ -19,7 +19,7 @@ export function HtmlView({ html, onLinkPress, style }) {
   }
 
   return (
-    <View style={style}>
+    <View>
       <iframe
         title="Notes"
         srcDoc={html}

@@ -24,7 +24,7 @@ const NO_DATA_DETECTORS = ['none'];
 const isDocumentRequest = ({ url }) => url === 'about:blank';
 
 /** Shows the document `html` on a transparent background, as high as its content. */
-export function HtmlView({ html, onLinkPress, style }) {
+export function HtmlView({ html, onLinkPress }) {
   // A web view without height is never laid out, so it could not report one.
   const [height, setHeight] = useState(1);
   const [processExitCount, setProcessExitCount] = useState(0);
@@ -39,7 +39,7 @@ export function HtmlView({ html, onLinkPress, style }) {
   const handleProcessExit = () => setProcessExitCount((count) => count + 1);
 
   return (
-    <View style={style}>
+    <View>
       <WebView
         key={processExitCount}
         source={{ html }}

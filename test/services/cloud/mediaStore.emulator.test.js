@@ -20,7 +20,7 @@ function setUpFileStore() {
 describe.each([
   ['Firestore', setUpFirestoreStore],
   ['file-system', setUpFileStore],
-])('the %s MediaStore', (name, setUpStore) => {
+])('the %s MediaStore', (_, setUpStore) => {
   let files;
   let mediaStore;
 

@@ -11,23 +11,16 @@ export function createFakeLocation({
   promptResult = 'granted',
   position = LISBON,
 } = {}) {
-  const state = { permission, position };
+  let currentPermission = permission;
 
   return {
-    setPermission(nextPermission) {
-      state.permission = nextPermission;
-    },
-    setPosition(nextPosition) {
-      state.position = nextPosition;
-    },
-
-    getPermission: jest.fn(async () => state.permission),
+    getPermission: jest.fn(async () => currentPermission),
     requestPermission: jest.fn(async () => {
-      if (state.permission === 'undetermined') state.permission = promptResult;
-      return state.permission;
+      if (currentPermission === 'undetermined') currentPermission = promptResult;
+      return currentPermission;
     }),
     getCurrentPosition: jest.fn(async () => {
-      if (state.permission === 'granted' && state.position) return state.position;
+      if (currentPermission === 'granted' && position) return position;
       throw new AppError('device/location-unavailable', 'No position is available');
     }),
   };

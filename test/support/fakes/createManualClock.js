@@ -25,9 +25,6 @@ export function createManualClock(startTimeMs = Date.UTC(2026, 5, 1, 12)) {
 
   return {
     advanceTime,
-    /** Advances to the last timer that is scheduled now. */
-    runPendingTimers: () =>
-      advanceTime(Math.max(0, ...[...timers].map((timer) => timer.dueTimeMs - timeMs))),
     /** Changes the time of day as a user would: each timer keeps its remaining delay. */
     setTime(nextTimeMs) {
       for (const timer of timers) timer.dueTimeMs += nextTimeMs - timeMs;
