@@ -40,8 +40,8 @@ describe('on a device that has never synced', () => {
 
   beforeEach(async () => {
     phone = await simulation.startSignedOutDevice();
-    theme = await addTheme(phone, { fields: { Order: 'text' } });
-    place = await addPlace(phone, theme, { values: { Order: 'Flat white' } });
+    theme = await addTheme(phone, { fields: { Drink: 'text' } });
+    place = await addPlace(phone, theme, { values: { Drink: 'Flat white' } });
     await attachPhoto(phone, place);
   });
 
@@ -111,7 +111,7 @@ describe('on a device that has never synced', () => {
 
     await purgeAfterDays(phone, 30);
 
-    expect(getStoredText(phone)).not.toMatch(/Order|Flat white/);
+    expect(getStoredText(phone)).not.toMatch(/Drink|Flat white/);
   });
 
   describe('a draft', () => {
