@@ -10,7 +10,7 @@ import { SelectionMark } from '../primitives/SelectionMark';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { HighlightedText } from './HighlightedText';
-import { StarRating } from './StarRating';
+import { RatingAndDistance } from './RatingAndDistance';
 import { Thumbnail } from './Thumbnail';
 
 function PlaceRowView({
@@ -44,14 +44,7 @@ function PlaceRowView({
         <Thumbnail photo={place.photo} theme={theme} />
         <View style={styles.texts}>
           <HighlightedText segments={nameSegments} variant="subheading" numberOfLines={lineCount} />
-          <View style={styles.metadata}>
-            <StarRating rating={place.rating} />
-            {distanceText ? (
-              <Text variant="label" color="textMuted">
-                {distanceText}
-              </Text>
-            ) : null}
-          </View>
+          <RatingAndDistance rating={place.rating} distanceText={distanceText} />
           {excerpt ? (
             <HighlightedText
               prefix={`${excerpt.label}: `}
@@ -100,11 +93,5 @@ function createStyles(colors) {
       paddingVertical: SPACING.lg,
     },
     texts: { flex: 1, gap: SPACING.xxs },
-    metadata: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: SPACING.md,
-    },
   });
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { StarRating } from '../../components/places/StarRating';
+import { RatingAndDistance } from '../../components/places/RatingAndDistance';
 import { Thumbnail } from '../../components/places/Thumbnail';
 import { ColorDot } from '../../components/primitives/ColorDot';
 import { Icon } from '../../components/primitives/Icon';
@@ -32,14 +32,7 @@ export function PlaceCallout({ place, onPress }) {
           <Text variant="heading" numberOfLines={2}>
             {place.name}
           </Text>
-          <View style={styles.facts}>
-            <StarRating rating={place.rating} />
-            {distanceText ? (
-              <Text variant="label" color="textMuted">
-                {distanceText}
-              </Text>
-            ) : null}
-          </View>
+          <RatingAndDistance rating={place.rating} distanceText={distanceText} />
           <View style={styles.themeRow}>
             <ColorDot color={theme.color} />
             <Text variant="userLabel" color="textMuted" numberOfLines={1} style={styles.themeName}>
@@ -55,14 +48,7 @@ export function PlaceCallout({ place, onPress }) {
 
 const styles = StyleSheet.create({
   callout: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.lg },
-  texts: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
-  facts: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-  },
-  themeRow: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  texts: { flex: 1, gap: SPACING.xs },
+  themeRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   themeName: { flexShrink: 1 },
 });
