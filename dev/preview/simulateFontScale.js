@@ -20,7 +20,7 @@ export function simulateFontScale(fontScale) {
   const cappedSelectors = [
     findFontSelector(FONTS.extraBold),
     `[role='tab'] ${findFontSelector(FONTS.monoMedium)}`,
-    `:has(> [aria-label='Back'], > [aria-label='Close']) + [role='heading']`,
+    `:has(> [aria-label='Back'], > [aria-label='Close']) + * > [role='heading']`,
   ];
   const cappedScale = Math.min(fontScale, CAPPED_FONT_SCALE);
   const style = document.createElement('style');

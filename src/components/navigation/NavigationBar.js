@@ -35,7 +35,7 @@ export function NavigationBar({
   const isStatusBarLight = !isSolid || (isModal && isStatusBarBlackAboveSheet());
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
   const buttonVariant = isSolid ? 'outline' : 'overlay';
-  // Equal side widths keep the title centered, until a long one takes the spare leading space.
+  // A spacer balances the actions, which centers the title. A long title takes the spacer's room.
   const sideWidth = Math.max(actions.length, 1) * BUTTON_SLOT_WIDTH;
 
   return (
@@ -49,7 +49,7 @@ export function NavigationBar({
       {isStatusBarLight ? <LightStatusBar /> : null}
       <Animated.View style={[styles.background, { opacity: isSolid ? 1 : 0 }, FADE_TRANSITION]} />
       <View style={[styles.row, styles.passThrough]}>
-        <View style={[styles.side, styles.leadingSide, { width: sideWidth }]}>
+        <View style={styles.side}>
           {onBack ? (
             <IconButton
               {...(isModal ? CLOSE_BUTTON : BACK_BUTTON)}
@@ -59,16 +59,19 @@ export function NavigationBar({
           ) : null}
         </View>
         {isSolid ? (
-          <Text
-            role="heading"
-            variant="heading"
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={CAPPED_FONT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </Text>
+          <View style={styles.titleArea}>
+            <View style={[styles.spacer, { width: sideWidth - BUTTON_SLOT_WIDTH }]} />
+            <Text
+              role="heading"
+              variant="heading"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={CAPPED_FONT_SCALE}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+          </View>
         ) : null}
         <View style={[styles.side, styles.trailingSide, { minWidth: sideWidth }]}>
           {actions.map((action) => (
@@ -99,9 +102,15 @@ function createStyles(colors) {
       justifyContent: 'space-between',
       paddingHorizontal: LAYOUT.floatingGutter,
     },
-    side: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-    leadingSide: { minWidth: BUTTON_SLOT_WIDTH, flexShrink: 1000 },
+    side: {
+      minWidth: BUTTON_SLOT_WIDTH,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.sm,
+    },
     trailingSide: { justifyContent: 'flex-end' },
-    title: { flexGrow: 1, flexShrink: 1 },
+    titleArea: { flex: 1, flexDirection: 'row' },
+    spacer: { flexShrink: 1 },
+    title: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   });
 }

@@ -16,7 +16,7 @@ export function PinnedButton(buttonProps) {
     <View style={[styles.frame, { paddingBottom: insets.bottom + SPACING.md }]}>
       <LinearGradient
         colors={[withAlpha(background, 0), background]}
-        locations={[0, 0.4]}
+        locations={[0, 0.25]}
         style={styles.fade}
       />
       <ContentColumn>
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: SPACING.xxxl,
+    paddingTop: SPACING.huge,
     pointerEvents: 'box-none',
   },
   fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },

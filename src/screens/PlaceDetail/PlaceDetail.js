@@ -40,7 +40,9 @@ export function PlaceDetail({ place, onDelete }) {
   const insets = useSafeAreaInsets();
   const theme = useCollection((collection) => selectPlaceTheme(collection, place));
   const photoUri = usePhotoUri(place.photo, 'full');
-  const heroHeight = getHeroHeight(photoUri !== null, useWindowDimensions().height);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const heroHeight = getHeroHeight(photoUri !== null, windowHeight);
+  const buttonClearance = PINNED_BUTTON_CLEARANCE * Math.max(fontScale, 1);
   const { isBarSolid, onScroll } = useHeroScroll(heroHeight);
   const mapRef = useRef(null);
   const actions = usePlaceActions(place, mapRef);
@@ -67,7 +69,7 @@ export function PlaceDetail({ place, onDelete }) {
         onScroll={onScroll}
         scrollEventThrottle={16}
         contentContainerStyle={{
-          paddingBottom: insets.bottom + (isLocated ? PINNED_BUTTON_CLEARANCE : SPACING.xxl),
+          paddingBottom: insets.bottom + (isLocated ? buttonClearance : SPACING.xxl),
         }}
       >
         <Hero

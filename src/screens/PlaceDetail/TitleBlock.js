@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/primitives/Badge';
 import { Text } from '../../components/primitives/Text';
 import { LAYOUT, SPACING } from '../../design/spacing';
+import { CAPPED_FONT_SCALE } from '../../design/typography';
 import { useDistanceText } from '../../hooks/useDistanceText';
 import { useSync } from '../../store/syncStore';
 
@@ -36,6 +37,7 @@ export function TitleBlock({ place, theme }) {
       <Text
         role="heading"
         variant={place.name.length > LONG_NAME_LENGTH ? 'titleLarge' : 'display'}
+        maxFontSizeMultiplier={CAPPED_FONT_SCALE}
         selectable
       >
         {place.name}
