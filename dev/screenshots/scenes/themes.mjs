@@ -51,6 +51,9 @@ export const scenes = [
       await clickButton(page, 'More actions for Unsorted');
       await capture('menu');
       await clickButton(page, 'Sort these places');
+      await capture('places');
+      await clickButton(page, /^A Brasileira, /);
+      await clickButton(page, 'Edit');
     },
   },
   {
@@ -98,6 +101,10 @@ export const scenes = [
       await clickButton(page, 'Done');
       await clickButton(page, 'Save changes');
       await capture('type-change');
+      await clickButton(page, 'Keep editing');
+      await clickButton(page, 'Remove Order this');
+      await clickButton(page, 'Save changes');
+      await capture('field-removal');
       await clickButton(page, 'Keep editing');
       await clickButton(page, 'Close');
     },
