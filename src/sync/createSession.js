@@ -78,7 +78,7 @@ export function createSession({ services, database, workIndex, onProgress }) {
     const serverTimeMs = await sendHeartbeat();
 
     isReachable = true;
-    pull = startPull(context, getMetadata().syncCursorMs);
+    pull = startPull(context, getMetadata().syncCursorMs, serverTimeMs);
     reportProgress();
     await pull.caughtUp;
     await updateMetadata({ syncCursorMs: serverTimeMs });

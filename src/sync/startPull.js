@@ -36,10 +36,14 @@ async function storeChanges(changes, scope, transact) {
   );
 }
 
-/** Follows the documents that the server stamped after `cursorMs`. A failure ends the session. */
-export function startPull(session, cursorMs) {
+/**
+ * Follows the documents that the server stamped after `cursorMs`. A failure ends the session.
+ * The listeners start at `serverTimeMs`; the backlog up to there, which can be large, is fetched.
+ */
+export function startPull(session, cursorMs, serverTimeMs = cursorMs) {
   const { connection, request, transact, onProgress } = session;
-  const sinceMs = Math.max(0, cursorMs - CURSOR_OVERLAP_MS);
+  const backlogSinceMs = Math.max(0, cursorMs - CURSOR_OVERLAP_MS);
+  const sinceMs = Math.max(backlogSinceMs, serverTimeMs - CURSOR_OVERLAP_MS);
   const scope = createTaskScope(session.services.clock);
   scope.onClose(session.scope.onClose(scope.close));
 
@@ -74,8 +78,11 @@ export function startPull(session, cursorMs) {
   function setCurrent(entity, isCurrent) {
     if (isCurrent) staleEntities.delete(entity);
     else staleEntities.add(entity);
+    updateStaleTimer();
+  }
 
-    if (staleEntities.size === 0) {
+  function updateStaleTimer() {
+    if (hasCatchUp && staleEntities.size === 0) {
       cancelStaleTimer?.();
       cancelStaleTimer = null;
     } else if (!cancelStaleTimer) {
@@ -96,14 +103,19 @@ export function startPull(session, cursorMs) {
     if (hasCatchUp && !isStoring) storeQueuedChanges().catch(failSession);
   }
 
+  async function fetchChanges(entity) {
+    const [backlog, recentDocuments] = await Promise.all([
+      sinceMs > backlogSinceMs ? connection.fetchBacklog(entity, backlogSinceMs, sinceMs) : [],
+      // This query equals that of the listener, so the SDK downloads its documents once for both.
+      connection.fetchChanges(entity, sinceMs),
+    ]);
+    return { entity, documents: backlog.concat(recentDocuments) };
+  }
+
   async function catchUp() {
-    // Each query equals that of a listener, so the SDK downloads its documents once for both.
-    const fetchChanges = async (entity) => ({
-      entity,
-      documents: await connection.fetchChanges(entity, sinceMs),
-    });
     queuedChanges.unshift(...(await scope.guard(Promise.all(ENTITIES.map(fetchChanges)))));
     hasCatchUp = true;
+    updateStaleTimer();
     await storeQueuedChanges();
   }
 

@@ -133,6 +133,18 @@ test('a relaunch with 10 remote changes reads at most 30 documents', async () =>
   expect(counts.documentReads).toBeLessThanOrEqual(30);
 });
 
+test('a new device reads an old collection once, not again through its listeners', async () => {
+  const phone = await simulation.startDevice();
+  await addManyPlaces(phone, await addTheme(phone), 100);
+  await simulation.settle();
+  simulation.skipDays(1);
+
+  const tablet = await simulation.startDevice();
+
+  expectConvergence([phone, tablet]);
+  expect(tablet.services.cloud.counts.documentReads).toBeLessThan(110);
+});
+
 test('a write that becomes visible with a stamp before the cursor is still pulled', async () => {
   const { phone, place } = await simulation.startSyncedPair();
   simulation.skipDays(1);

@@ -14,6 +14,7 @@ import {
   getSyncState,
   launchApp,
   readDocumentFile,
+  stopApp,
   waitForStatus,
 } from '../support/sync/devices';
 import { waitForState } from '../support/waitForState';
@@ -171,4 +172,20 @@ test('a link that drops data silently reads as offline, and the edit arrives aft
 
   await waitUntilSynced([phone, tablet]);
   expectConvergence([phone, tablet]);
+});
+
+test('a backlog of several pages is fetched whole, although a batch shares one stamp', async () => {
+  const phone = await startSignedOutDevice();
+  await addManyPlaces(phone, await addTheme(phone), 650);
+  await signIn(phone);
+  // A device has one connection at a time.
+  stopApp(phone);
+  const { cloud } = phone.services;
+  const connection = await cloud.openConnection(await cloud.restoreSession());
+
+  const documents = await connection.fetchBacklog('place', 0, Date.now());
+
+  expect(documents.map((document) => document.data().id).sort()).toEqual(
+    [...getCollection(phone).placeById.keys()].sort(),
+  );
 });

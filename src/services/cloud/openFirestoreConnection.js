@@ -14,12 +14,21 @@ import {
 } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
+import { AppError } from '../../domain/AppError';
 import { throwCloudError, toCloudError } from './cloudErrors';
+
+const PAGE_SIZE = 300;
 
 // The collection of each entity is named by its plural: themes, fieldDefs, places and so on.
 const getCollectionPath = (uid, entity) => `users/${uid}/${entity}s`;
 
 const toDocumentData = (record) => ({ ...record, syncedAt: serverTimestamp() });
+
+// Releases the snapshot, which is several times the size of its data.
+function toDecodedDocument(snapshot) {
+  const data = snapshot.data();
+  return { data: () => data };
+}
 
 // A snapshot also reflects this client's unacknowledged writes, which say nothing of the server.
 function selectServerDocuments(documents) {
@@ -54,6 +63,8 @@ export async function openFirestoreConnection({ firestore, liteFirestore }, uid)
   // Following the previous connection's disableNetwork, this skips the SDK's own backoff.
   await enableNetwork(firestore);
 
+  let isClosed = false;
+
   const getRecordRef = (entity, id) => doc(firestore, getCollectionPath(uid, entity), id);
 
   function createChangesQuery(entity, sinceMs) {
@@ -86,6 +97,29 @@ export async function openFirestoreConnection({ firestore, liteFirestore }, uid)
       return selectServerDocuments(snapshot.docs);
     },
 
+    /**
+     * Fetches the documents stamped after `sinceMs` and up to `untilMs`, in pages. The full SDK
+     * would process a large result in one task, and keep it in memory while it is listened to.
+     */
+    async fetchBacklog(entity, sinceMs, untilMs) {
+      const firstPageQuery = lite.query(
+        lite.collection(liteFirestore, getCollectionPath(uid, entity)),
+        lite.where('syncedAt', '>', lite.Timestamp.fromMillis(sinceMs)),
+        lite.where('syncedAt', '<=', lite.Timestamp.fromMillis(untilMs)),
+        lite.orderBy('syncedAt'),
+        lite.limit(PAGE_SIZE),
+      );
+      const documents = [];
+      let pageQuery = firstPageQuery;
+      while (!isClosed) {
+        const { docs } = await lite.getDocs(pageQuery).catch(throwCloudError);
+        documents.push(...docs.map(toDecodedDocument));
+        if (docs.length < PAGE_SIZE) return documents;
+        pageQuery = lite.query(firstPageQuery, lite.startAfter(docs.at(-1)));
+      }
+      throw new AppError('cloud/offline', `The connection closed while fetching ${entity}`);
+    },
+
     /** Calls `onChange({documents, isCurrent})` until the returned function is called. */
     watchChanges(entity, sinceMs, { onChange, onError }) {
       return onSnapshot(
@@ -109,6 +143,9 @@ export async function openFirestoreConnection({ firestore, liteFirestore }, uid)
       return batch.commit().catch(throwCloudError);
     },
 
-    close: () => disableNetwork(firestore),
+    close() {
+      isClosed = true;
+      return disableNetwork(firestore);
+    },
   };
 }

@@ -65,9 +65,11 @@ export function createFakeCloudServer({ now = Date.now } = {}) {
       accountByUid.set(uid, { profile, documents: new Map(), media: new Map() });
     },
 
-    listRecords(uid, entity, sinceMs = 0) {
+    listRecords(uid, entity, sinceMs = 0, untilMs = Infinity) {
       const documents = listDocuments(uid, entity);
-      return documents.filter(({ syncedAtMs }) => syncedAtMs > sinceMs).map(({ record }) => record);
+      return documents
+        .filter(({ syncedAtMs }) => syncedAtMs > sinceMs && syncedAtMs <= untilMs)
+        .map(({ record }) => record);
     },
 
     writeRecords(uid, items) {

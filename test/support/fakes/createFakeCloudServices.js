@@ -72,13 +72,15 @@ export function createFakeCloudServices({
 
   function createConnection(uid) {
     const readDocument = (findData) => sendRequest(() => countReads([findData() ?? null])[0]);
+    const fetchDocuments = (entity, ...rangeMs) =>
+      sendRequest(() => toDocuments(countReads(server.listRecords(uid, entity, ...rangeMs))));
     counts.connections += 1;
     return {
       readProfile: () => readDocument(() => server.getProfile(uid)),
       readRecord: (entity, id) => readDocument(() => server.findRecord(uid, entity, id)),
       writeHeartbeat: () => readDocument(server.now),
-      fetchChanges: (entity, sinceMs) =>
-        sendRequest(() => toDocuments(countReads(server.listRecords(uid, entity, sinceMs)))),
+      fetchBacklog: fetchDocuments,
+      fetchChanges: fetchDocuments,
       watchChanges: (...parameters) => watchChanges(uid, ...parameters),
       writeRecord: (item) => writeRecords(uid, [item]),
       writeRecords: (items) => writeRecords(uid, items),
