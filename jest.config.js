@@ -34,6 +34,8 @@ function createAppProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120000,
+  // Restarts a worker that rendered apps have bloated, and keeps tests in workers on 2 cores too.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     createAppProject('ios', ['<rootDir>/test/**/*.test.js']),
     createAppProject('android', [
